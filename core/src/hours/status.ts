@@ -1,0 +1,22 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import type { Calendar } from "./calendar";
+import type { Schedule } from "./schedule";
+
+export const CLOSING_SOON_MS = 30 * millisecondsInMinute;
+
+export type OpenStatus =
+  | Readonly<{ state: "unknown" }>
+  | Readonly<{ state: "open"; closesAt: number | null }>
+  | Readonly<{ state: "closing-soon"; closesAt: number }>
+  | Readonly<{ state: "closed"; opensAt: number | null }>;
+
+export function statusAt(calendar: Calendar, schedule: Schedule, at: number): OpenStatus {
+  const closesAt = schedule.openUntil(at);
+  if (closesAt <= at) {
+    const opensAt = schedule.nextOpening(at);
+    return { state: "closed", opensAt: opensAt === Infinity ? null : opensAt };
+  }
+  if (closesAt - at <= CLOSING_SOON_MS) return { state: "closing-soon", closesAt };
+  if (schedule.spansOn(calendar.dayOf(at)) === null) return { state: "unknown" };
+  return { state: "open", closesAt: closesAt - at < millisecondsInDay ? closesAt : null };
+}

@@ -1,0 +1,68 @@
+import { DATASET_FORMAT } from "../dataset/format";
+import { isBuilding } from "../dataset/labels";
+import type { Building, Dataset, Place } from "../dataset/schema";
+import { createPlane, type Plane, type Point } from "../geometry";
+import { createCalendar, type Calendar } from "../hours/calendar";
+import { createScheduleSource, type Schedule } from "../hours/schedule";
+import { createPathfinder, type Pathfinder } from "../routing/pathfinder";
+import { createGateIndex } from "./gates";
+import { arcsFrom, buildGraph, type Graph } from "./graph";
+
+/** A dataset made ready for use. */
+export type District = Readonly<{
+  dataset: Dataset;
+  calendar: Calendar;
+  plane: Plane;
+  /** Each node's place on the plane. */
+  points: readonly Point[];
+  graph: Graph;
+  pathfinder: Pathfinder;
+  buildings: ReadonlyMap<string, Building>;
+  places: ReadonlyMap<string, Place>;
+  buildingName(buildingId: string): string;
+  nodeOf(place: Place): number;
+  /** The place's own hours. A building with none goes by its skyway's. */
+  hoursOf(place: Place): Schedule;
+  /** The hours of the walkway that serves the place. */
+  skywayHoursOf(place: Place): Schedule;
+}>;
+
+export function openDistrict(dataset: Dataset): District {
+  if (dataset.meta.format !== DATASET_FORMAT) {
+    throw new Error(`The dataset has format ${dataset.meta.format}, and this version reads format ${DATASET_FORMAT}`);
+  }
+  const calendar = createCalendar(dataset.meta);
+  const scheduleOf = createScheduleSource(calendar);
+  const plane = createPlane(dataset.nodes[0]);
+  const buildings = new Map(dataset.buildings.map((building) => [building.id, building]));
+  const graph = buildGraph(dataset, createGateIndex(buildings, scheduleOf));
+  const nodeOf = (place: Place): number => graph.nodeIndex.get(place.nodeId)!;
+  const placeHours = new Map<Place, Schedule>();
+
+  function readHours(place: Place): Schedule {
+    const building = isBuilding(place) ? buildings.get(place.id) : undefined;
+    const schedule = scheduleOf(place.hours, building?.hours, building?.skywayHours);
+    placeHours.set(place, schedule);
+    return schedule;
+  }
+
+  return {
+    dataset,
+    calendar,
+    plane,
+    points: dataset.nodes.map(plane.toPoint),
+    graph,
+    pathfinder: createPathfinder(graph),
+    buildings,
+    places: new Map(dataset.places.map((place) => [place.id, place])),
+    buildingName: (buildingId) => buildings.get(buildingId)!.name,
+    nodeOf,
+    hoursOf: (place) => placeHours.get(place) ?? readHours(place),
+    skywayHoursOf(place) {
+      const { skywayHours, hours } = buildings.get(place.buildingId)!;
+      const edges = arcsFrom(graph, nodeOf(place)).map((arc) => dataset.edges[arc >> 1]);
+      const serving = edges.find((edge) => edge.buildingId === place.buildingId && edge.kind === "corridor");
+      return scheduleOf(serving?.hours, skywayHours, hours);
+    },
+  };
+}

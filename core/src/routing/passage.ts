@@ -1,0 +1,43 @@
+import type { Gate } from "../network/gates";
+import type { Graph } from "../network/graph";
+
+/** Says what may be walked, so that the search knows nothing of hours or stairs. */
+export type Passage = Readonly<{
+  /** How long the gate stays passable from `afterMs` into the trip; negative if it is not passable then. */
+  clearFor(gate: Gate, afterMs: number): number;
+  /** Collects the gates at which a search was turned back. */
+  refused?: Set<Gate>;
+}>;
+
+/** Ignores even one-way edges. */
+export const ANY_PASSAGE: Passage = { clearFor: () => Infinity };
+
+function suits(gate: Gate, avoidStairs: boolean): boolean {
+  return !gate.wrongWay && !(avoidStairs && gate.stairs);
+}
+
+export function passageIgnoringHours(avoidStairs: boolean, isSealed?: (gate: Gate) => boolean): Passage {
+  return { clearFor: (gate) => (suits(gate, avoidStairs) && !isSealed?.(gate) ? Infinity : -1) };
+}
+
+export function passageAt(departure: number, avoidStairs: boolean): Required<Passage> {
+  return {
+    refused: new Set(),
+    clearFor(gate, afterMs) {
+      if (!suits(gate, avoidStairs)) return -1;
+      const at = departure + afterMs;
+      const { schedules } = gate;
+      let until = Infinity;
+      for (let index = 0; index < schedules.length; index++) until = Math.min(until, schedules[index].openUntil(at));
+      return until - at;
+    },
+  };
+}
+
+/** Whether a trip may start or end at a node, `afterMs` into it. Arriving just as it closes counts. */
+export function admitsEnd(graph: Graph, passage: Passage, node: number, afterMs: number): boolean {
+  const gate = graph.gates[graph.endAccess(node).gate];
+  if (passage.clearFor(gate, Math.max(0, afterMs - 1)) >= 0) return true;
+  passage.refused?.add(gate);
+  return false;
+}

@@ -1,0 +1,9 @@
+import type { KeyValueStore } from "./records";
+
+/** The spec gives no key for the parking spot of earlier versions, so any key about parking goes. Ours must avoid the word. */
+const PARKING_KEY = /park(ed|ing)/i;
+
+export async function forgetParkedRamp(store: KeyValueStore): Promise<void> {
+  const keys = await store.getAllKeys();
+  await Promise.all(keys.filter((key) => PARKING_KEY.test(key)).map((key) => store.removeItem(key)));
+}

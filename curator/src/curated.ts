@@ -1,0 +1,93 @@
+import JSON5 from "json5";
+import { z } from "zod";
+import { InputError, parseWith } from "./errors";
+import { decodeText, MEGABYTE, parseJson, readBytes } from "./files";
+
+const text = z.string().trim().min(1);
+const osmId = z
+  .string()
+  .trim()
+  .regex(/^[nwr]-?\d+$/, "give an OpenStreetMap id such as w42837791");
+const date = z.string().trim().pipe(z.iso.date("give a date as YYYY-MM-DD"));
+
+function isTimeZone(zone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone: zone }));
+  } catch {
+    return false;
+  }
+}
+
+/** Two spellings of one address are one source. */
+function sourceKey(source: string): string {
+  return source
+    .toLowerCase()
+    .replace(/^https?:\/\/(www\.)?|#.*$/g, "")
+    .replace(/\/+$/, "");
+}
+
+const rampSchema = z
+  .strictObject({
+    id: z
+      .string()
+      .trim()
+      .regex(/^[a-z0-9-]+$/, "use lower-case letters, digits and hyphens"),
+    name: text,
+    address: text.optional(),
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    buildingId: osmId.nullish(),
+    sources: z.array(text).default([]),
+    hours: text.optional(),
+    note: z.string().optional(),
+  })
+  .superRefine(({ name, buildingId, sources }, context) => {
+    const complain = (lack: string): void =>
+      context.addIssue({ code: "custom", message: `ramp "${name}" needs ${lack}` });
+    if (!buildingId) complain("the buildingId of the building that it reaches by skyway");
+    if (sources.length !== 2) complain(`exactly two sources, and has ${sources.length}`);
+    else if (sourceKey(sources[0]) === sourceKey(sources[1]))
+      complain("two different sources, and has the same one twice");
+  });
+
+const exceptionSchema = z
+  .strictObject({
+    id: osmId,
+    from: date,
+    to: date.optional(),
+    /** "off", or the day's spans, such as "08:00-12:00,13:00-17:00". */
+    hours: text,
+    note: z.string().optional(),
+  })
+  .refine(({ from, to = from }) => from <= to, { error: '"to" is before "from"' });
+
+const curatedSchema = z.strictObject({
+  name: text.default("District"),
+  note: z.string().optional(),
+  sample: z.boolean().default(false),
+  timeZone: z
+    .string()
+    .trim()
+    .refine(isTimeZone, { error: ({ input }) => `"${input}" is not a time zone such as America/Chicago` }),
+  /** Whose public holidays apply. */
+  holidays: z.strictObject({ country: z.string().trim().length(2).toLowerCase(), state: text.optional() }).optional(),
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).optional(),
+  skywayLevel: z.int().optional(),
+  defaultOrigin: osmId.optional(),
+  ramps: z.array(rampSchema).default([]),
+  exceptions: z.array(exceptionSchema).default([]),
+});
+
+export type Curated = z.output<typeof curatedSchema>;
+
+export function parseCurated(value: unknown, source: string): Curated {
+  const curated = parseWith(curatedSchema, value, source);
+  const repeated = curated.ramps.find(({ id }, index) => curated.ramps.findIndex((ramp) => ramp.id === id) < index);
+  if (repeated) throw new InputError(`${source}: two ramps have the id "${repeated.id}"`);
+  return curated;
+}
+
+/** The file is written by hand, so comments and trailing commas are fine. */
+export async function readCuratedFile(file: string): Promise<Curated> {
+  return parseCurated(parseJson(decodeText(await readBytes(file, MEGABYTE), file), file, JSON5.parse), file);
+}

@@ -1,0 +1,19 @@
+const OSM_TYPES: Record<string, string> = { n: "node", w: "way", r: "relation" };
+
+export const TOPICS = {
+  apart: "Parts that do not connect to the main network",
+  outdoor: "Outdoor links",
+  unnamed: "Buildings with no name",
+  noHours: "Buildings with no hours",
+  unreadHours: "Hours that could not be read",
+  levelJump: "Walkways that change level with no stairs, escalator or elevator",
+  notBuilding: "Outlines read as bridges or roofs",
+  incomplete: "Ways and relations with missing parts",
+} as const;
+
+/** Something for the curator to look at, and perhaps mend in OpenStreetMap. */
+export type Finding = Readonly<{ topic: keyof typeof TOPICS; osmId: string; detail: string }>;
+
+export function osmLink(osmId: string): string {
+  return `https://www.openstreetmap.org/${OSM_TYPES[osmId[0]]}/${osmId.slice(1)}`;
+}

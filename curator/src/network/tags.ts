@@ -1,0 +1,56 @@
+import { parseLevels } from "../osm/levels";
+import { isYes, type Tags } from "../osm/model";
+import type { Walkway } from "./model";
+
+const WALKABLE = /^(footway|corridor|steps|path|pedestrian|elevator)$/;
+const STREET_SIDE = /^(sidewalk|crossing|traffic_island)$/;
+
+export function isWalkway(tags: Tags): boolean {
+  return WALKABLE.test(tags.highway ?? "") && tags.area !== "yes";
+}
+
+export function isBarred(tags: Tags): boolean {
+  const access = tags.foot ?? tags.access;
+  return (
+    access === "no" || access === "private" || tags.locked === "yes" || [tags.entrance, tags.exit].includes("emergency")
+  );
+}
+
+export function isElevator(tags: Tags): boolean {
+  return tags.highway === "elevator";
+}
+
+export function isBridge(tags: Tags): boolean {
+  return isYes(tags.bridge);
+}
+
+/** `tunnel` is also put on passages through buildings, which nobody would call tunnels. */
+export function isTunnel(tags: Tags): boolean {
+  if (/tunnel/i.test(tags.name ?? "")) return true;
+  const height = parseLevels(tags.level)[0] ?? Number(tags.layer ?? 0);
+  return isYes(tags.tunnel) && tags.tunnel !== "building_passage" && height <= 0;
+}
+
+export function kindOf(tags: Tags): Walkway["kind"] {
+  if (isElevator(tags)) return "elevator";
+  if (tags.highway !== "steps") return "level";
+  return isYes(tags.conveying) ? "escalator" : "stair";
+}
+
+/** 1 as drawn, -1 against it, 0 both ways. */
+export function directionOf(tags: Tags): number {
+  if (tags.conveying === "forward") return 1;
+  if (tags.conveying === "backward") return -1;
+  // On a street or shared path, a plain `oneway` is for wheels.
+  const oneWay = tags["oneway:foot"] ?? (/^(path|pedestrian)$/.test(tags.highway!) ? undefined : tags.oneway);
+  return oneWay === "yes" ? 1 : oneWay === "-1" ? -1 : 0;
+}
+
+export function shelterOf(tags: Tags): Walkway["shelter"] {
+  if (isYes(tags.indoor)) return "indoor";
+  if (STREET_SIDE.test(tags.footway ?? "") || tags.covered === "no") return "open";
+  if (tags.bridge === "covered" || (isBridge(tags) && isYes(tags.covered))) return "indoor";
+  if (tags.indoor !== "no" && (tags.highway === "corridor" || /skyway/i.test(tags.name ?? ""))) return "indoor";
+  if (isYes(tags.covered) || isYes(tags.tunnel)) return "covered";
+  return tags.indoor === "no" ? "open" : "untagged";
+}

@@ -1,0 +1,15 @@
+import { unique } from "@skyway/core/collections";
+
+/** No building has more floors; a wider range is a slip. */
+const WIDEST_RANGE = 200;
+
+/** The levels in a tag such as "1", "0;1" or "-2--1", lowest first. A mezzanine goes with the floor below it. */
+export function parseLevels(tag: string | undefined): number[] {
+  const levels = (tag ?? "").split(/[;,]/).flatMap((part) => {
+    const match = /^\s*(-?\d+(?:\.\d+)?)\s*(?:-\s*(-?\d+(?:\.\d+)?)\s*)?$/.exec(part);
+    if (!match) return [];
+    const [low, high] = [match[1], match[2] ?? match[1]].map((text) => Math.floor(Number(text))).sort((a, b) => a - b);
+    return high - low > WIDEST_RANGE ? [] : Array.from({ length: high - low + 1 }, (_, offset) => low + offset);
+  });
+  return unique(levels).sort((a, b) => a - b);
+}

@@ -1,0 +1,66 @@
+import { z } from "zod";
+
+export type Tags = Readonly<Partial<Record<string, string>>>;
+
+const NO_TAGS: Tags = {};
+const number = z.coerce.number();
+const tags = z.record(z.string(), z.coerce.string()).default(NO_TAGS as Record<string, string>);
+const coordinate = (limit: number) =>
+  z.union([z.number(), z.string().min(1).transform(Number)]).pipe(z.number().min(-limit).max(limit));
+const position = z.object({ lat: coordinate(90), lon: coordinate(180) });
+
+export const elementSchema = z.discriminatedUnion("type", [
+  position.extend({ type: z.literal("node"), id: number, tags }),
+  z.object({
+    type: z.literal("way"),
+    id: number,
+    nodes: z.array(number),
+    tags,
+    /** Overpass's `out geom` puts the positions here. */
+    geometry: z.array(position.nullable()).optional(),
+  }),
+  z.object({
+    type: z.literal("relation"),
+    id: number,
+    members: z.array(z.object({ type: z.string(), ref: number, role: z.string().default("") })),
+    tags,
+  }),
+]);
+
+export type OsmNode = Readonly<{ id: number; lat: number; lon: number; tags: Tags }>;
+export type OsmWay = Readonly<{ id: number; nodes: readonly number[]; tags: Tags }>;
+export type OsmRelation = Readonly<{
+  id: number;
+  members: readonly { type: string; ref: number; role: string }[];
+  tags: Tags;
+}>;
+
+/** Each map is in order of id, so that the order of a file makes no difference to the dataset. */
+export type OsmData = Readonly<{
+  nodes: ReadonlyMap<number, OsmNode>;
+  ways: ReadonlyMap<number, OsmWay>;
+  relations: ReadonlyMap<number, OsmRelation>;
+}>;
+
+function byId<Item extends { id: number; tags: Tags }>(items: Item[]): Map<number, Item> {
+  // Overpass lists an element again, bare, where it is also a member of another: the fuller copy comes last and wins.
+  const tagCount = (item: Item): number => Object.keys(item.tags).length;
+  items.sort((a, b) => a.id - b.id || tagCount(a) - tagCount(b));
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+export function indexElements(elements: readonly z.output<typeof elementSchema>[]): OsmData {
+  const ways = elements.filter((element) => element.type === "way");
+  const inlineNodes = ways.flatMap(({ nodes, geometry = [] }) =>
+    geometry.flatMap((at, index) => (at ? { ...at, id: nodes[index], tags: NO_TAGS } : [])),
+  );
+  return {
+    nodes: byId<OsmNode>([...inlineNodes, ...elements.filter((element) => element.type === "node")]),
+    ways: byId(ways),
+    relations: byId(elements.filter((element) => element.type === "relation")),
+  };
+}
+
+export function isYes(value: string | undefined): boolean {
+  return value !== undefined && value !== "no";
+}

@@ -1,0 +1,3 @@
+import { buildAppDataset } from "./app-dataset";
+
+void buildAppDataset(process.argv.includes("--accept-loss"));
