@@ -1,0 +1,62 @@
+import { readFileSync } from "node:fs";
+import cors from "@fastify/cors";
+import rateLimit from "@fastify/rate-limit";
+import Fastify, { type FastifyError, type FastifyInstance } from "fastify";
+import type { HostConfig } from "./config";
+import { handleFeedback } from "./handlers/feedback";
+import { handleManifest } from "./handlers/manifest";
+import { handleUpdate } from "./handlers/update";
+import { codeOf, type Log } from "./log";
+import { openReportRepository } from "./repositories/reports";
+import { createFeedbackService } from "./services/feedback";
+import { createMailer } from "./services/mailer";
+import { createManifestService } from "./services/manifest";
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export type Host = Readonly<{ url: string; close(): Promise<void> }>;
+
+function createServer({ tls, trustProxy }: HostConfig, log: Log): FastifyInstance {
+  const server = Fastify({
+    // Fastify's own log would record each caller's address.
+    logger: false,
+    https: tls ? { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } : null,
+    trustProxy: trustProxy ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
+  });
+  server.addHook("onRequest", async (_request, reply) => {
+    reply.headers({ "Cache-Control": "no-store", "X-Content-Type-Options": "nosniff" });
+  });
+  server.setErrorHandler((error: FastifyError, _request, reply) => {
+    const status = error.statusCode ?? 500;
+    if (status >= 500) log(`A request failed (${codeOf(error)})`);
+    return reply
+      .code(status)
+      .send({ error: status >= 500 ? "The host could not finish this; try again" : error.message });
+  });
+  return server;
+}
+
+export async function startHost(config: HostConfig, log: Log): Promise<Host> {
+  const server = createServer(config, log);
+  const reports = openReportRepository(config.databaseFile);
+  const mailer = config.mail && createMailer(config.mail, reports, log);
+  const manifests = createManifestService(config.manifestFile, log);
+
+  // The web build may be served from anywhere, and no reply is private.
+  await server.register(cors, { methods: ["GET", "POST"] });
+  await server.register(rateLimit, { global: false });
+  handleManifest(server, manifests);
+  handleUpdate(server, config.storeLinks);
+  handleFeedback(server, createFeedbackService(reports, mailer), config.reportsPerHour);
+  server.addHook("onClose", async () => {
+    await mailer?.stop();
+    reports.close();
+  });
+
+  await manifests.current();
+  const url = await server.listen({ host: config.listen, port: config.port });
+  mailer?.wake();
+  return { url, close: () => server.close() };
+}
