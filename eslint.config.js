@@ -1,0 +1,10 @@
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+module.exports = [
+  { ignores: ["**/dist/", "**/.cache/", "**/.expo/", "frontend/android/", "frontend/ios/"] },
+  ...expo,
+  { files: ["**/*.{js,mjs}"], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  // This rule's resolver knows neither workspace exports nor Metro's aliases; tsc, Jest and Metro check imports.
+  { rules: { "import/no-unresolved": "off" } },
+];

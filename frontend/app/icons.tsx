@@ -1,0 +1,57 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ReactElement } from "react";
+import { colors } from "./styles/theme";
+
+const GLYPHS = {
+  about: "info-outline",
+  alert: "lock-clock",
+  arrive: "place",
+  back: "arrow-back",
+  bridge: "compare-arrows",
+  building: "apartment",
+  business: "storefront",
+  caution: "warning-amber",
+  close: "close",
+  coffee: "local-cafe",
+  corridor: "directions-walk",
+  delete: "delete-outline",
+  directions: "directions",
+  elevator: "elevator",
+  escalator: "escalator",
+  "go straight": "straight",
+  "keep left": "turn-slight-left",
+  "keep right": "turn-slight-right",
+  landmark: "account-balance",
+  link: "open-in-new",
+  locate: "my-location",
+  map: "map",
+  note: "info-outline",
+  outdoor: "ac-unit",
+  parking: "local-parking",
+  recent: "history",
+  rename: "edit",
+  report: "outlined-flag",
+  restaurant: "restaurant",
+  restroom: "wc",
+  saved: "favorite",
+  search: "search",
+  stair: "stairs",
+  start: "trip-origin",
+  startWalking: "navigation",
+  stepFree: "accessible",
+  swap: "swap-vert",
+  ticked: "check",
+  "turn left": "turn-left",
+  "turn right": "turn-right",
+  unsaved: "favorite-border",
+} as const satisfies Record<string, keyof typeof MaterialIcons.glyphMap>;
+
+export const ICON_FONT = MaterialIcons.font;
+export type IconName = keyof typeof GLYPHS;
+
+type Props = Readonly<{ name: IconName; size?: number; color?: string }>;
+
+/** Decoration only: whatever holds an icon carries the label. */
+export function Icon({ name, size = 22, color = colors.brand }: Props): ReactElement {
+  return <MaterialIcons name={GLYPHS[name]} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,88 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactElement } from "react";
+import { BackHandler, Platform, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GuidanceHeader } from "@/components/guidance/GuidanceHeader";
+import { GuidanceSheet } from "@/components/guidance/GuidanceSheet";
+import { Attribution } from "@/components/map/Attribution";
+import { BrowseHeader } from "@/components/map/BrowseHeader";
+import { MapControls } from "@/components/map/MapControls";
+import { SkywayMap } from "@/components/map/SkywayMap";
+import { UpdateBanner } from "@/components/notice/UpdateBanner";
+import { PlaceSheet } from "@/components/place/PlaceSheet";
+import { PlannerHeader } from "@/components/route/PlannerHeader";
+import { PlannerSheet } from "@/components/route/PlannerSheet";
+import { useMapStore } from "@/hooks/useMapStore";
+import { useNoticeStore } from "@/hooks/useNoticeStore";
+import { usePlan } from "@/hooks/usePlan";
+import { modeOf, resetTrip, selectPlace, useTripStore } from "@/hooks/useTripStore";
+import type { Size } from "@/lib/map/viewport";
+import { layout, mapColors } from "./styles/theme";
+
+/** Android's back button closes one thing at a time, before it leaves the app. */
+function goBack(): boolean {
+  const mode = modeOf(useTripStore.getState());
+  if (mode === "place") selectPlace(null);
+  if (mode === "guide") useTripStore.setState({ guidance: null });
+  if (mode === "plan") resetTrip();
+  return mode !== "browse";
+}
+
+function whileFocused(): () => void {
+  useMapStore.setState({ isFocused: true });
+  const backButton = Platform.OS === "android" ? BackHandler.addEventListener("hardwareBackPress", goBack) : null;
+  return () => {
+    useMapStore.setState({ isFocused: false });
+    backButton?.remove();
+  };
+}
+
+function measureHeader({ nativeEvent: { layout: header } }: LayoutChangeEvent): void {
+  if (header.height > 0) useMapStore.setState({ headerHeight: header.height });
+}
+
+export function MapScreen(): ReactElement {
+  const mode = useTripStore(modeOf);
+  // A place opened during a trip takes the sheet, and the trip keeps the header.
+  const phase = useTripStore((state) => modeOf({ ...state, selected: null }));
+  const selected = useTripStore((state) => state.selected);
+  const updateUrl = useNoticeStore((state) => state.banner?.updateUrl);
+  const planning = usePlan();
+  const insets = useSafeAreaInsets();
+  const [size, setSize] = useState<Size | null>(null);
+  useFocusEffect(whileFocused);
+
+  const measureMap = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    const { width, height } = nativeEvent.layout;
+    // In a browser, a screen that is behind another one has no size.
+    if (height > 0)
+      setSize((before) => (before?.width === width && before.height === height ? before : { width, height }));
+  }, []);
+
+  return (
+    <View style={layout.page}>
+      {updateUrl !== undefined && <UpdateBanner updateUrl={updateUrl} />}
+      <View style={styles.map} onLayout={measureMap} testID="map-area">
+        {size && <SkywayMap size={size} route={planning.route} isLater={planning.plan?.status === "closed"} />}
+        <MapControls />
+        <View
+          style={[styles.header, phase !== "guide" && !updateUrl && { paddingTop: insets.top }]}
+          onLayout={measureHeader}
+        >
+          {phase === "browse" && <BrowseHeader />}
+          {phase === "plan" && <PlannerHeader />}
+          {phase === "guide" && <GuidanceHeader />}
+        </View>
+        {size && selected && <PlaceSheet key={selected.id} place={selected} mapHeight={size.height} />}
+        {size && mode === "plan" && <PlannerSheet {...planning} mapHeight={size.height} />}
+        {size && mode === "guide" && planning.route && <GuidanceSheet route={planning.route} mapHeight={size.height} />}
+      </View>
+      <Attribution bottomInset={phase === "browse" ? 0 : insets.bottom} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: "hidden", backgroundColor: mapColors.ground },
+  header: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
+});

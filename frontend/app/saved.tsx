@@ -1,0 +1,35 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Page } from "@/components/Page";
+import { SavedRow } from "@/components/saved/SavedRow";
+import { loadStoredValues, useSavedPlaces } from "@/hooks/storage";
+
+export function SavedScreen(): ReactElement {
+  const { value: places, status } = useSavedPlaces();
+  return (
+    <Page title="Saved places">
+      {status === "unreadable" && (
+        <EmptyState icon="caution" title="Your saved places could not be read" advice="Nothing has been deleted.">
+          <Button label="Try again" onPress={loadStoredValues} />
+        </EmptyState>
+      )}
+      {status === "ready" && places.length === 0 && (
+        <EmptyState
+          icon="unsaved"
+          title="No saved places"
+          advice="Open a place on the map and tap Save to keep it here."
+        />
+      )}
+      {places.length > 0 && (
+        <FlashList
+          data={places}
+          keyExtractor={(place) => place.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <SavedRow {...item} />}
+        />
+      )}
+    </Page>
+  );
+}

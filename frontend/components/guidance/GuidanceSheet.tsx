@@ -1,0 +1,52 @@
+import { hasArrived, remainingMs, walkedMeters, type Guidance } from "@skyway/core/guidance/guidance";
+import { formatTime } from "@skyway/core/hours/wording";
+import { routeMessages } from "@skyway/core/routing/messages";
+import type { Route } from "@skyway/core/routing/plan";
+import { formatDuration, formatMeters } from "@skyway/core/wording";
+import type { ReactElement } from "react";
+import { useShallow } from "zustand/shallow";
+import { resetTrip, useTripStore } from "@/hooks/useTripStore";
+import { district } from "@/lib/district";
+import { Button } from "../Button";
+import { MapSheet } from "../map/MapSheet";
+import { SheetHeading } from "../map/SheetHeading";
+import { MessageBar } from "../MessageBar";
+import { AlongTheWayButton } from "../route/AlongTheWayButton";
+import { StepList } from "../route/StepList";
+
+function describeProgress(guidance: Guidance | null): Readonly<{ title: string; detail?: string }> {
+  if (!guidance || hasArrived(guidance)) return { title: "You have arrived" };
+  const meters = Math.max(0, guidance.route.walk.totalMeters - walkedMeters(guidance));
+  return {
+    title: `${formatDuration(remainingMs(guidance) / 1000)} left`,
+    detail: `${formatMeters(Math.ceil(meters / 10) * 10)} · arrive ${formatTime(district.calendar, guidance.arrivalAt)}`,
+  };
+}
+
+function Progress(): ReactElement {
+  const progress = useTripStore(useShallow((state) => describeProgress(state.guidance)));
+  return (
+    <SheetHeading {...progress}>
+      <AlongTheWayButton />
+      <Button label="End" look="tinted" onPress={resetTrip} />
+    </SheetHeading>
+  );
+}
+
+export function GuidanceSheet({ route, mapHeight }: Readonly<{ route: Route; mapHeight: number }>): ReactElement {
+  const shownStep = useTripStore((state) => state.guidance?.shownStep ?? 0);
+  const pressing = routeMessages(district, route).filter(({ tone }) => tone !== "note");
+  const summary = (
+    <>
+      <Progress />
+      {pressing.map((message) => (
+        <MessageBar key={message.text} {...message} />
+      ))}
+    </>
+  );
+  return (
+    <MapSheet mapHeight={mapHeight} summary={summary} glimpse={0}>
+      <StepList steps={route.steps.slice(shownStep)} />
+    </MapSheet>
+  );
+}

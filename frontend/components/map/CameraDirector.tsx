@@ -1,0 +1,73 @@
+import { distance, type Point } from "@skyway/core/geometry";
+import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
+import { useMapStore } from "@/hooks/useMapStore";
+import { useTripStore } from "@/hooks/useTripStore";
+import { useUserPoint } from "@/hooks/useUserPoint";
+import { district } from "@/lib/district";
+import { frame, type Size } from "@/lib/map/viewport";
+import type { CanvasHandle } from "./canvas-types";
+
+/** In metres a pixel. */
+const FINEST_SCALE = { place: 0.9, route: 0.6, step: 0.5, user: 0.9 } as const;
+/** The camera follows the dot in moves of this much, as each move lays the labels out again. */
+const FOLLOW_STEP_M = 25;
+
+type Props = Readonly<{ canvas: RefObject<CanvasHandle | null>; size: Size; routeNodes: readonly number[] }>;
+type Subject = Readonly<{ points: readonly Point[]; finest: number }>;
+
+/** Points the camera at what matters now: the selected place, the current step, the route or the user. */
+export function CameraDirector({ canvas, size, routeNodes }: Props): null {
+  const selected = useTripStore((state) => state.selected);
+  const destination = useTripStore((state) => state.ends?.destination?.place);
+  const origin = useTripStore((state) => state.ends?.origin);
+  const step = useTripStore(({ guidance }) => guidance?.route.steps[guidance.shownStep]);
+  const top = useMapStore((state) => state.headerHeight);
+  const bottom = useMapStore((state) => state.sheetHeight);
+  const isPanned = useMapStore((state) => state.isPanned);
+  const locateCount = useMapStore((state) => state.locateCount);
+  const user = useUserPoint();
+  const followed = useRef<Point | null>(null);
+  const wantsUser = useRef(false);
+
+  function findSubject(): Subject | null {
+    const pointsOf = (nodes: readonly number[]): Point[] => nodes.map((node) => district.points[node]);
+    if (wantsUser.current && !step) return user && { points: [user], finest: FINEST_SCALE.user };
+    if (selected) return { points: [district.plane.toPoint(selected)], finest: FINEST_SCALE.place };
+    if (step) {
+      const points = pointsOf(routeNodes.slice(step.first, step.last + 1));
+      const isAtHand = user && points.some((point) => distance(point, user) < 3 * FOLLOW_STEP_M);
+      return {
+        points: user && (isAtHand || wantsUser.current) ? [user, ...points] : points,
+        finest: FINEST_SCALE.step,
+      };
+    }
+    if (!destination && routeNodes.length === 0) return null;
+    const ends = [
+      ...pointsOf(origin ? [origin.node] : []),
+      ...(destination ? [district.plane.toPoint(destination)] : []),
+    ];
+    return { points: [...pointsOf(routeNodes), ...ends], finest: FINEST_SCALE.route };
+  }
+
+  const aim = useEffectEvent(() => {
+    const subject = findSubject();
+    followed.current = user;
+    if (subject && !useMapStore.getState().isPanned)
+      canvas.current?.moveTo(frame(subject.points, size, { top, bottom }, subject.finest));
+  });
+
+  useEffect(() => {
+    wantsUser.current = false;
+    useMapStore.setState({ isPanned: false });
+  }, [selected, destination, routeNodes]);
+  useEffect(() => {
+    wantsUser.current = locateCount > 0;
+    useMapStore.setState({ isPanned: false });
+  }, [locateCount]);
+  useEffect(() => aim(), [selected, destination, origin, routeNodes, step, size, top, bottom, isPanned, locateCount]);
+  useEffect(() => {
+    const hasMoved = user && (!followed.current || distance(user, followed.current) > FOLLOW_STEP_M);
+    if (hasMoved && (wantsUser.current || step)) aim();
+  }, [user, step]);
+  return null;
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { colors, space } from "@/app/styles/theme";
+import { askForLocation, nodeNearUser, useLocationStore } from "@/hooks/useLocationStore";
+import { useMapStore } from "@/hooks/useMapStore";
+import { useTripStore } from "@/hooks/useTripStore";
+import { settings } from "@/lib/settings";
+import { toast } from "@/lib/toast";
+import { Button } from "../Button";
+import { IconButton } from "../IconButton";
+
+const BUTTON_SIZE = 50;
+
+async function locate(): Promise<void> {
+  if (!(await askForLocation())) return toast("info", "Location is off for this app. You can allow it in Settings.");
+  const { fix } = useLocationStore.getState();
+  if (fix && nodeNearUser() === null) return toast("info", "You are not near the skyway");
+  if (!fix) toast("info", "Looking for your position…");
+  useMapStore.setState(({ locateCount }) => ({ locateCount: locateCount + 1 }));
+}
+
+/** Rides on top of a resting sheet, and lies under a raised one. */
+export function MapControls(): ReactElement {
+  const bottom = useMapStore((state) => state.sheetHeight) + space.m;
+  const isPanned = useMapStore((state) => state.isPanned);
+  const isGuiding = useTripStore((state) => state.guidance !== null);
+  return (
+    <View style={[styles.controls, { bottom }]}>
+      <View style={styles.left}>
+        {isGuiding && isPanned && (
+          <Button
+            label="Recenter"
+            icon="startWalking"
+            look="tinted"
+            onPress={() => useMapStore.setState({ isPanned: false })}
+          />
+        )}
+        {settings.yandexKey && settings.yandexLogo && (
+          <Image source={{ uri: settings.yandexLogo }} alt="Yandex" resizeMode="contain" style={styles.logo} />
+        )}
+      </View>
+      <IconButton
+        label="Show my location"
+        icon="locate"
+        color={colors.text}
+        floats
+        style={styles.locate}
+        onPress={locate}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: "absolute",
+    left: space.l,
+    right: space.l,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
+  left: { gap: space.s, pointerEvents: "box-none" },
+  logo: { width: 88, height: 32 },
+  locate: { width: BUTTON_SIZE, height: BUTTON_SIZE },
+});

@@ -1,0 +1,27 @@
+import type { OpenStatus } from "@skyway/core/hours/status";
+import { STATUS_LABELS } from "@skyway/core/hours/wording";
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+import { radius, space, tones } from "@/app/styles/theme";
+
+export const STATUS_TONES = {
+  open: tones.good,
+  "closing-soon": tones.caution,
+  closed: tones.alert,
+  unknown: tones.note,
+} as const;
+
+export function StatusBadge({ state }: Pick<OpenStatus, "state">): ReactElement {
+  return <Text style={[styles.badge, STATUS_TONES[state]]}>{STATUS_LABELS[state]}</Text>;
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    fontSize: 12,
+    fontWeight: "600",
+    paddingHorizontal: space.s,
+    paddingVertical: 2,
+    borderRadius: radius.s,
+    overflow: "hidden",
+  },
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { Icon } from "@/app/icons";
+import { colors, layout, space, type } from "@/app/styles/theme";
+import { nameOfEnd, swapEnds, useTripStore, type Side } from "@/hooks/useTripStore";
+import { IconButton } from "../IconButton";
+import { Touchable } from "../Touchable";
+
+const SIDES = {
+  origin: { caption: "From", prompt: "Choose a starting point", icon: "start" },
+  destination: { caption: "To", prompt: "Choose a destination", icon: "arrive" },
+} as const;
+
+function EndRow({ side }: Readonly<{ side: Side }>): ReactElement {
+  const navigation = useNavigation();
+  const end = useTripStore((state) => state.ends?.[side]);
+  const { caption, prompt, icon } = SIDES[side];
+  const value = end ? nameOfEnd(end) : prompt;
+  return (
+    <Touchable
+      aria-label={`${caption}: ${value}`}
+      style={layout.row}
+      onPress={() => navigation.navigate("Search", { purpose: side })}
+    >
+      <Icon name={icon} size={20} color={side === "origin" ? colors.textSoft : colors.brand} />
+      <View style={layout.fill}>
+        <Text style={type.caption}>{caption}</Text>
+        <Text style={[type.label, !end && styles.prompt]} numberOfLines={1}>
+          {value}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function PlannerHeader(): ReactElement {
+  return (
+    <View style={styles.card}>
+      <View style={layout.fill}>
+        <EndRow side="origin" />
+        <View style={styles.rule} />
+        <EndRow side="destination" />
+      </View>
+      <IconButton label="Swap start and destination" icon="swap" color={colors.brand} onPress={swapEnds} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...layout.card,
+    ...layout.row,
+    marginHorizontal: space.l,
+    marginTop: space.m,
+    paddingLeft: space.m,
+    padding: space.xs,
+  },
+  rule: { height: 1, marginLeft: 28, backgroundColor: colors.rule },
+  prompt: { color: colors.brand },
+});

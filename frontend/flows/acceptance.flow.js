@@ -1,0 +1,72 @@
+import { winterTime } from "../../test_utils/data";
+import { version } from "../package.json";
+import { expect, test } from "./support/fixtures";
+
+test("1: search works offline", async ({ app, context }) => {
+  await app.open();
+  await context.setOffline(true);
+  await app.search("coffee");
+  await expect(app.results).toHaveCount(2);
+  await expect(app.results.first()).toContainText(/\d+ m · \d+ min/);
+});
+
+test("2: an open route names each bridge and building", async ({ app }) => {
+  await app.open();
+  await app.plan("Aspen Tower", "Cedar Court");
+  await expect(app.text("3 min · 200 m")).toBeVisible();
+  await expect(app.steps).toContainText([
+    "bridge over Lake Avenue to Birch Plaza",
+    "bridge over Mill Avenue to Cedar Court",
+  ]);
+});
+
+test("3: a closed building is avoided", async ({ app }) => {
+  await app.open(winterTime("19:00"));
+  await app.plan("Aspen Tower", "Cedar Court");
+  await expect(app.text("longer because Birch Plaza is closed")).toBeVisible();
+  await expect(app.steps.filter({ hasText: "Birch Plaza" })).toHaveCount(0);
+});
+
+test("4: closing soon names the building", async ({ app, page }) => {
+  await app.open(winterTime("17:39"));
+  await app.plan("Aspen Tower", "Cedar Court");
+  await expect(page.getByTestId("message-caution")).toContainText("Birch Plaza closes soon, at 6:00 PM");
+});
+
+test("5: an outdoor stretch gives its metres", async ({ app }) => {
+  await app.open();
+  await app.plan("Ironwood Bank", "Maple Hall");
+  await expect(app.text("28 m of this walk is outdoors")).toBeVisible();
+});
+
+test("6: Avoid stairs leaves no stair step", async ({ app, page }) => {
+  await app.open();
+  await app.plan("Fir Market", "Juniper Center");
+  await expect(app.steps.filter({ hasText: "stairs" })).toHaveCount(1);
+  await page.getByRole("switch", { name: "Avoid stairs" }).click();
+  await expect(app.text("4 min · 300 m")).toBeVisible();
+  await expect(app.steps.filter({ hasText: "stairs" })).toHaveCount(0);
+});
+
+test("8: a report needs an email, and waits for signal", async ({ app, host, context }) => {
+  await app.open();
+  await app.tab("About");
+  await app.button("Report a problem").click();
+  await app.report("", "The hours are wrong");
+  await expect(app.text("Email required")).toBeVisible();
+  await context.setOffline(true);
+  await app.report("walker@example.com", "The hours are wrong");
+  await expect(app.text("Will send when online").first()).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(() => host.reports().map(({ email }) => email)).toEqual(["walker@example.com"]);
+});
+
+test("11: the update notice shows once", async ({ app, host }) => {
+  host.publish([version]);
+  await app.open();
+  await expect(app.banner).toBeVisible();
+  await app.reopen();
+  await app.tab("About");
+  await expect(app.button("Update to 99.0.0")).toBeVisible();
+  await expect(app.banner).toHaveCount(0);
+});

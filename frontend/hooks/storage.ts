@@ -1,0 +1,78 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Place } from "@skyway/core/dataset/schema";
+import { RECENT_SEARCHES, withRecentSearch } from "@skyway/core/storage/recent-searches";
+import { openRecord, type RecordKind } from "@skyway/core/storage/records";
+import { LimitError, SAVED_PLACES, withLabel, withSavedPlace } from "@skyway/core/storage/saved-places";
+import { SETTINGS } from "@skyway/core/storage/settings";
+import { randomUUID } from "expo-crypto";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { toast } from "@/lib/toast";
+
+type Stored<Value> = Readonly<{ value: Value; status: "loading" | "ready" | "unreadable" }>;
+
+type StoredValue<Value> = Readonly<{
+  use: UseBoundStore<StoreApi<Stored<Value>>>;
+  load(): Promise<void>;
+  /** Says whether the change was stored. If not, the user is told `failure`, when there is one. */
+  change(update: (value: Value) => Value, failure?: string): Promise<boolean>;
+}>;
+
+function storedValue<Value>(kind: RecordKind<Value>): StoredValue<Value> {
+  const use = create<Stored<Value>>(() => ({ value: kind.empty, status: "loading" }));
+  const record = openRecord(AsyncStorage, kind, (value) => use.setState({ value, status: "ready" }));
+  return {
+    use,
+    load: () =>
+      record.read().then(
+        () => undefined,
+        () => use.setState({ status: "unreadable" }),
+      ),
+    change: (update, failure) =>
+      record.update(update).then(
+        () => true,
+        (error) => {
+          if (error instanceof LimitError) toast("error", error.message);
+          else if (failure) toast("error", `${failure}: this phone's storage may be full`);
+          return false;
+        },
+      ),
+  };
+}
+
+const saved = storedValue(SAVED_PLACES);
+const recent = storedValue(RECENT_SEARCHES);
+const preferences = storedValue(SETTINGS);
+
+export const useSavedPlaces = saved.use;
+export const useRecentSearches = recent.use;
+export const usePreferences = preferences.use;
+
+export async function loadStoredValues(): Promise<void> {
+  await Promise.all([saved, recent, preferences].map((stored) => stored.load()));
+}
+
+export function savePlace(place: Place): Promise<boolean> {
+  return saved.change((places) => withSavedPlace(places, place, randomUUID(), Date.now()), "The place was not saved");
+}
+
+export function unsavePlace(placeId: string): Promise<boolean> {
+  return saved.change((places) => places.filter((entry) => entry.placeId !== placeId), "The place was not deleted");
+}
+
+export function renameSavedPlace(id: string, label: string): Promise<boolean> {
+  return saved.change((places) => withLabel(places, id, label), "The name was not saved");
+}
+
+export function rememberSearch(query: string): Promise<boolean> {
+  return recent.change((searches) => withRecentSearch(searches, query, randomUUID(), Date.now()));
+}
+
+export function forgetSearch(id: string): Promise<boolean> {
+  return recent.change((searches) => searches.filter((search) => search.id !== id), "The search was not deleted");
+}
+
+export function setAvoidStairs(avoidStairs: boolean): Promise<boolean> {
+  // Someone who cannot take stairs needs this to work now, even if it cannot be kept for next time.
+  usePreferences.setState(({ value }) => ({ value: { ...value, avoidStairs } }));
+  return preferences.change((value) => ({ ...value, avoidStairs }), "This choice will not be remembered");
+}

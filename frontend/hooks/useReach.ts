@@ -1,0 +1,22 @@
+import { endAt } from "@skyway/core/routing/plan";
+import { reachFrom, type Reach } from "@skyway/core/routing/reach";
+import { useMemo } from "react";
+import { district } from "@/lib/district";
+import { usePreferences } from "./storage";
+import { useClock } from "./useClock";
+import { useLocationStore } from "./useLocationStore";
+import { knownOrigin, nameOfEnd, useTripStore } from "./useTripStore";
+
+const DEFAULT_ORIGIN = endAt(district, district.places.get(district.dataset.meta.defaultOriginId)!);
+
+/** Walking distances from the current origin, or with none, from the district's stated default. */
+export function useReach(): Readonly<{ reach: Reach; originName: string }> {
+  const now = useClock();
+  const avoidStairs = usePreferences((state) => state.value.avoidStairs);
+  // These draw the component again when the origin is another one. A moving position is picked up with the clock.
+  useTripStore((state) => state.ends?.origin ?? state.measureFrom);
+  useLocationStore((state) => state.fix !== null);
+  const origin = knownOrigin() ?? DEFAULT_ORIGIN;
+  const reach = useMemo(() => reachFrom(district, origin.node, now, avoidStairs), [origin.node, now, avoidStairs]);
+  return { reach, originName: nameOfEnd(origin) };
+}

@@ -1,0 +1,25 @@
+import { minBy } from "@skyway/core/collections";
+import type { Place } from "@skyway/core/dataset/schema";
+import { distance, ringArea, ringsContain, toRing, type Point } from "@skyway/core/geometry";
+import { district } from "../district";
+import type { Mark } from "./marks";
+import { fromLatLon } from "./shapes";
+
+/** A thumb lands this far from the edge of what it aims at. */
+const SLOP_PIXELS = 14;
+
+/** The pin near a tap, or else the smallest building under it. */
+export function placeAt(point: Point, marks: readonly Mark[], metersPerPixel: number): Place | null {
+  const pixelsOff = (mark: Mark): number => distance(mark.point, point) / metersPerPixel - mark.width / 2;
+  const pin = minBy(
+    marks.filter((mark) => "icon" in mark && pixelsOff(mark) <= SLOP_PIXELS),
+    pixelsOff,
+  );
+  if (pin?.place) return pin.place;
+  const under = district.dataset.buildings.flatMap(({ id, polygon }) => {
+    const ring = polygon && toRing(polygon.map(fromLatLon));
+    return ring && ringsContain([ring], point) ? { id, area: ringArea(ring) } : [];
+  });
+  const smallest = minBy(under, ({ area }) => area);
+  return smallest ? district.places.get(smallest.id)! : null;
+}
