@@ -11,7 +11,8 @@ export const QUIET_FLAGS = [
 ];
 
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const CHROMIUM_PATH = process.env.CHROMIUM_PATH;
+  const PATH = process.env.PATH ?? "";
   const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((file) => existsSync(file));
   if (found) return found;
