@@ -1,0 +1,60 @@
+import { writeFileSync } from "node:fs";
+import { readConfig } from "@skyway/backend/config";
+import { startHost } from "@skyway/backend/host";
+import { readManifest } from "@skyway/core/notice/manifest";
+import { runCli } from "@skyway/curator/cli";
+import { scratchFolder } from "../../test_utils/host";
+
+const STORES = { SKYWAY_IOS_URL: "https://ios.example/app", SKYWAY_ANDROID_URL: "https://android.example/app" };
+const config = readConfig({ SKYWAY_PORT: "0", SKYWAY_DATA_DIR: scratchFolder(), ...STORES });
+let host;
+beforeAll(async () => (host = await startHost(config, () => {})));
+afterAll(() => host.close());
+
+async function manifest(...args) {
+  const lines = [];
+  const status = await runCli(["manifest", ...args], {
+    print: (line) => lines.push(line),
+    warn: (line) => lines.push(line),
+  });
+  return [status, lines.join("\n")];
+}
+
+const write = (latest, bad, url = "https://host.example/update") =>
+  manifest("write", "--latest", latest, "--bad", bad, "--update-url", url, "--out", config.manifestFile);
+
+test.each([
+  [["12", "1.0.0"], "not a version"],
+  [["1.0.0", "1.0"], "itself listed as bad"],
+  [["1.2.0", "1.10.0"], "older than"],
+  [["1.2.0", "1.0.0", "http://host.example"], "not an https link"],
+])("manifest write refuses %j", async (args, cause) => {
+  expect(await write(...args)).toEqual([2, expect.stringContaining(cause)]);
+});
+
+test.each([
+  ["1.1", "notice"],
+  ["1.10.0", "silent"],
+])("version %s gets %s", async (installed, verdict) => {
+  await write("2.0.0", "1.1.0");
+  expect(await manifest("check", config.manifestFile, "--installed", installed)).toEqual([0, verdict]);
+});
+
+test("a manifest over 64 KB is ignored", () => {
+  expect(readManifest(" ".repeat(65_537)).problem).toBe("it is over 64 KB");
+});
+
+test("the host serves a new manifest uncached, and keeps it when the file breaks", async () => {
+  await write("3.0.0", "2.0.0");
+  expect((await fetch(`${host.url}/manifest.json`)).headers.get("cache-control")).toBe("no-store");
+  writeFileSync(config.manifestFile, "{");
+  expect((await (await fetch(`${host.url}/manifest.json`)).json()).bad).toEqual(["2.0.0"]);
+});
+
+test.each([
+  ["iPhone", STORES.SKYWAY_IOS_URL],
+  ["Android", STORES.SKYWAY_ANDROID_URL],
+])("/update sends %s to its store", async (agent, link) => {
+  const reply = await fetch(`${host.url}/update`, { headers: { "User-Agent": agent }, redirect: "manual" });
+  expect(reply.headers.get("location")).toBe(link);
+});
