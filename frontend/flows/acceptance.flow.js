@@ -70,3 +70,37 @@ test("11: the update notice shows once", async ({ app, host }) => {
   await expect(app.button("Update to 99.0.0")).toBeVisible();
   await expect(app.banner).toHaveCount(0);
 });
+
+test("7: with location denied there is no dot, and the planner asks for an origin", async ({ app, context }) => {
+  await context.grantPermissions([]);
+  await app.open();
+  await app.show("Cedar Court");
+  await app.button("Directions").click();
+  await expect(app.text("Where are you starting from?")).toBeVisible();
+  await expect(app.dot).toHaveCount(0);
+});
+
+test("9: a saved place can be deleted", async ({ app }) => {
+  await app.open();
+  await app.show("Cedar Court");
+  await app.button("Save").click();
+  await app.tab("Saved");
+  await app.button("Delete Cedar Court").click();
+  await expect(app.text("No saved places")).toBeVisible();
+});
+
+test("10: a hand-added ramp is a pin, reached through its building", async ({ app, page }) => {
+  await app.open();
+  await app.plan("Aspen Tower", "Quarry Ramp");
+  await expect(page.getByTestId("pin-ramp-quarry")).toBeVisible();
+  await expect(page.locator(".shapes-selected")).toHaveCount(0);
+  await expect(app.steps.last()).toContainText("Arrive in Elm Exchange");
+});
+
+test("12: a stored parking spot is deleted", async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => localStorage.setItem("parkedRamp", "w1"));
+  await app.reopen();
+  await expect.poll(app.storage).not.toHaveProperty("parkedRamp");
+  await expect(app.text(/parked/i)).toHaveCount(0);
+});
