@@ -7,7 +7,9 @@ export const TOPICS = {
   noHours: "Buildings with no hours",
   unreadHours: "Hours that could not be read",
   levelJump: "Walkways that change level with no stairs, escalator or elevator",
+  wrongIncline: "Escalators whose incline contradicts the levels at their ends",
   notBuilding: "Outlines read as bridges or roofs",
+  intricate: "Indoor areas too intricate to be crossed",
   incomplete: "Ways and relations with missing parts",
 } as const;
 

@@ -5,7 +5,7 @@ import { parseLevels } from "../osm/levels";
 import type { OutlineIndex } from "../osm/outlines";
 import { junctionsOf, linkBetween, type Link, type Vertex, type Walkway } from "./model";
 import { isBarred, isElevator } from "./tags";
-import { isFlat, settleWayLevels, taggedLevels } from "./way-levels";
+import { descends, isFlat, settleWayLevels, taggedLevels } from "./way-levels";
 
 /** One link for each pair of floors, so that any ride is one edge. */
 function joinFloors(shaft: Vertex, stops: readonly Vertex[], served: readonly Link[], buildings: OutlineIndex): Link[] {
@@ -35,6 +35,11 @@ export function separateLevels(
 ): Link[] {
   const wayLevels = settleWayLevels(links, skywayLevel);
   const rides: Link[] = [];
+
+  for (const [way, [first, last]] of wayLevels) {
+    if (!way.oneWay || !way.tags.incline || first === last || descends(way) === last < first) continue;
+    findings.push({ topic: "wrongIncline", osmId: way.osmId, detail: `It runs from level=${first} to level=${last}` });
+  }
 
   function levelOf({ way }: Link, { point }: Vertex): number {
     const isNearerStart = distance(point, way.vertices[0].point) <= distance(point, way.vertices.at(-1)!.point);

@@ -4,7 +4,7 @@ import type { Curated } from "../curated";
 import type { Finding } from "../findings";
 import type { HoursBook } from "../hours/book";
 import { isYes, type OsmData } from "../osm/model";
-import { findOutlines } from "../osm/outlines";
+import { findOutlines, indexOutlines } from "../osm/outlines";
 import type { Streets } from "../osm/streets";
 import { findEnclosedParts } from "./enclosure";
 import { markDoors, smoothGrazes } from "./grazes";
@@ -27,7 +27,7 @@ export function buildNetwork(
   findings: Finding[],
 ): Network {
   const outlines = findOutlines(osm, plane, (tags) => isYes(tags.building), findings);
-  const walkways = findWalkways(osm, plane, findings);
+  const walkways = findWalkways(osm, plane, indexOutlines(outlines), findings);
   const { links: mapped, buildings } = splitAtWalls(walkways, outlines, findings);
   const parts = findEnclosedParts(mapped, buildings);
   const chosen = [...parts.flat(), ...findOutdoorLinks(parts, mapped, findings)];

@@ -9,6 +9,15 @@ export function isWalkway(tags: Tags): boolean {
   return WALKABLE.test(tags.highway ?? "") && tags.area !== "yes";
 }
 
+/** A hall, concourse or square that is mapped as an area. */
+export function isOpenFloor(tags: Tags): boolean {
+  const isArea = tags.area === "yes" || tags.type === "multipolygon";
+  const isFloor = tags.highway
+    ? isArea && WALKABLE.test(tags.highway) && !isElevator(tags)
+    : /^(corridor|area)$/.test(tags.indoor ?? "") || (tags.public_transport === "platform" && isYes(tags.indoor));
+  return isFloor && !isBarred(tags) && !isYes(tags.building) && parseLevels(tags.level).length <= 1;
+}
+
 export function isBarred(tags: Tags): boolean {
   const access = tags.foot ?? tags.access;
   return (

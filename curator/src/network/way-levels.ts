@@ -15,6 +15,11 @@ export function isFlat(way: Walkway): boolean {
   return way.kind === "level" && taggedLevels(way).length < 2;
 }
 
+/** In the order of its vertices, which for a one-way is the way it runs. */
+export function descends({ tags }: Walkway): boolean {
+  return /^(down|-)/.test(tags.incline ?? "") !== directionOf(tags) < 0;
+}
+
 /** The level on which most of the bridges are, or with none tagged, most of the walking. */
 export function guessSkywayLevel(links: readonly Link[]): number {
   const tagged = links.filter(({ way }) => isFlat(way) && taggedLevels(way).length === 1);
@@ -58,23 +63,23 @@ export function settleWayLevels(links: readonly Link[], skywayLevel: number): Wa
     return way && levels.get(way)![vertex === way.vertices[0] ? 0 : 1];
   }
 
-  /** The end of its range that a slope reaches from `level`. */
-  function across(way: Walkway, level: number): number {
-    return minBy(taggedLevels(way), (other) => -Math.abs(other - level)) ?? level;
+  /** The level that a slope reaches from `level`, walked forwards (1) or backwards (-1). */
+  function across(way: Walkway, level: number, direction: number): number {
+    const far = minBy(taggedLevels(way), (other) => -Math.abs(other - level)) ?? level;
+    // Stairs may be a few steps within a floor, but an escalator that names one level leads to the next.
+    const leavesFloor = far === level && way.kind === "escalator" && way.tags.incline !== undefined;
+    return leavesFloor ? level + (descends(way) ? -direction : direction) : far;
   }
 
-  function byIncline(way: Walkway): [number, number] {
-    const range = taggedLevels(way);
-    const descends = /^(down|-)/.test(way.tags.incline ?? "") !== directionOf(way.tags) < 0;
-    const [low, high] = [range[0] ?? skywayLevel, range.at(-1) ?? skywayLevel];
-    return descends ? [high, low] : [low, high];
+  function byIncline(way: Walkway): number {
+    return taggedLevels(way).at(descends(way) ? -1 : 0) ?? skywayLevel;
   }
 
   function settleSlope(way: Walkway): void {
     const ends = endsOf(way);
     const [first, last] = ends.map(levelAt);
-    const start = first ?? (last === undefined ? byIncline(way)[0] : across(way, last));
-    const both = [start, last ?? across(way, start)] as const;
+    const start = first ?? (last === undefined ? byIncline(way) : across(way, last, -1));
+    const both = [start, last ?? across(way, start, 1)] as const;
     levels.set(way, both);
     ends.forEach((end, index) => spread([end], both[index]));
   }

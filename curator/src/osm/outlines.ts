@@ -21,6 +21,9 @@ export type Outline = Readonly<{
   /** The largest outer ring, which is the one that is drawn. */
   boundary: readonly Point[];
   walls: readonly Segment[];
+  /** The ids of the nodes of each ring, outer rings first. */
+  ringNodes: readonly (readonly number[])[];
+  outerCount: number;
   area: number;
 }>;
 
@@ -40,14 +43,15 @@ export function findOutlines(
   const isClosed = (ids: readonly number[]): boolean => ids.length > 3 && ids[0] === ids.at(-1);
 
   function toOutline(id: string, tags: Tags, outer: (readonly number[])[], inner: (readonly number[])[]): Outline[] {
-    const pointsOf = (ids: readonly number[]): Point[] =>
-      ids.slice(1).flatMap((node) => (osm.nodes.has(node) ? plane.toPoint(osm.nodes.get(node)!) : []));
-    const [outers, inners] = [outer, inner].map((lines) =>
+    const [outerNodes, innerNodes] = [outer, inner].map((lines) =>
       lines
         .filter(isClosed)
-        .map(pointsOf)
-        .filter((points) => points.length >= 3),
+        .map((ids) => ids.slice(1).filter((node) => osm.nodes.has(node)))
+        .filter((ids) => ids.length >= 3),
     );
+    const ringNodes = [...outerNodes, ...innerNodes];
+    const all = ringNodes.map((ids) => ids.map((node) => plane.toPoint(osm.nodes.get(node)!)));
+    const outers = all.slice(0, outerNodes.length);
     if (outers.length === 0 || outer.some((ids) => !isClosed(ids) || ids.some((node) => !osm.nodes.has(node)))) {
       findings.push({
         topic: "incomplete",
@@ -57,10 +61,20 @@ export function findOutlines(
     }
     if (outers.length === 0) return [];
     const areaOf = (points: Point[]): number => ringArea(toRing(points));
-    const all = [...outers, ...inners];
     const walls = all.flatMap((points) => segmentsOf([...points, points[0]]));
     const boundary = minBy(outers, (points) => -areaOf(points))!;
-    return [{ id, tags, rings: all.map(toRing), boundary, walls, area: sumBy(outers, areaOf) }];
+    return [
+      {
+        id,
+        tags,
+        rings: all.map(toRing),
+        boundary,
+        walls,
+        ringNodes,
+        outerCount: outers.length,
+        area: sumBy(outers, areaOf),
+      },
+    ];
   }
 
   const ways = [...osm.ways.values()].filter(({ tags, nodes }) => isWanted(tags) && isClosed(nodes));

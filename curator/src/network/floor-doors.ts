@@ -1,0 +1,73 @@
+import { groupBy, unique } from "@skyway/core/collections";
+import { ringsContain, type Point } from "@skyway/core/geometry";
+import { parseLevels } from "../osm/levels";
+import type { OsmData, OsmWay, Tags } from "../osm/model";
+import type { Outline } from "../osm/outlines";
+import { indexByBox } from "../spatial";
+import { isElevator, kindOf } from "./tags";
+
+function levelOf({ tags }: Outline): number | undefined {
+  return parseLevels(tags.level)[0];
+}
+
+/** The end of a flight that its tags put on another level than `level`. */
+function farEndOf({ tags, nodes }: OsmWay, level: number | undefined): number | undefined {
+  const range = parseLevels(tags.level);
+  if (range.length < 2 || !/^(up|down)$/.test(tags.incline ?? "")) return undefined;
+  return (tags.incline === "up") === (level === range[0]) ? nodes.at(-1) : nodes[0];
+}
+
+/** Finds the nodes by which an open floor is entered: from walkways, from elevators and from the floors beside it. */
+export function createDoorFinder(
+  osm: OsmData,
+  floors: readonly Outline[],
+  walkways: readonly OsmWay[],
+  pointOf: (node: number) => Point,
+): (floor: Outline) => number[] {
+  const waysAt = groupBy(
+    walkways.flatMap((way) => way.nodes.map((node) => ({ node, way }))),
+    ({ node }) => node,
+  );
+  const floorsAt = groupBy(
+    floors.flatMap((floor) => floor.ringNodes.flat().map((node) => ({ node, floor }))),
+    ({ node }) => node,
+  );
+  // These can stand in the middle of a floor, on no way that leads to its edge.
+  const standing = [
+    ...[...osm.nodes.values()].filter(({ tags }) => isElevator(tags)).map(({ id, tags }) => ({ node: id, tags })),
+    ...walkways
+      .filter(({ tags }) => isElevator(tags) || (kindOf(tags) === "level" && parseLevels(tags.level).length === 1))
+      .flatMap(({ nodes, tags }) => unique([nodes[0], nodes.at(-1)!]).map((node) => ({ node, tags }))),
+  ].filter(({ node }) => osm.nodes.has(node));
+  const standingNear = indexByBox(standing, ({ node }) => [pointOf(node)]);
+
+  return (floor) => {
+    const level = levelOf(floor);
+    const edge = new Set(floor.ringNodes.flat());
+    const isOnFloor = (tags: Tags): boolean => level !== undefined && parseLevels(tags.level).includes(level);
+
+    // Stairs often name only one of their levels, and then a shared node is enough.
+    const joins = ({ tags }: OsmWay): boolean =>
+      level === undefined ||
+      !tags.level ||
+      isOnFloor(tags) ||
+      (kindOf(tags) !== "level" && parseLevels(tags.level).length < 2);
+    // A stairwell's outline can hold both ends of its flight.
+    const leadsAway = (way: OsmWay, node: number): boolean =>
+      edge.has(way.nodes[0]) && edge.has(way.nodes.at(-1)!) && node === farEndOf(way, level);
+
+    function isDoor(node: number): boolean {
+      const ways = (waysAt.get(node) ?? []).map(({ way }) => way);
+      const opensOnto = floorsAt.get(node)!.some(({ floor: other }) => other !== floor && levelOf(other) === level);
+      return (
+        !ways.some((way) => leadsAway(way, node)) &&
+        (ways.some(joins) || opensOnto || isElevator(osm.nodes.get(node)!.tags))
+      );
+    }
+
+    const inside = standingNear(floor.walls.map((wall) => wall.a)).filter(
+      ({ node, tags }) => isOnFloor(tags) && ringsContain(floor.rings, pointOf(node)),
+    );
+    return unique([...[...edge].filter(isDoor), ...inside.map(({ node }) => node)]);
+  };
+}

@@ -1,0 +1,53 @@
+import { unique } from "@skyway/core/collections";
+import type { Plane, Point } from "@skyway/core/geometry";
+import type { Finding } from "../findings";
+import type { OsmData, OsmWay, Tags } from "../osm/model";
+import { findOutlines, middleOf, type Outline, type OutlineIndex } from "../osm/outlines";
+import { createDoorFinder } from "./floor-doors";
+import { joinInSight, jutsIn } from "./sight-lines";
+import { isBarred, isOpenFloor, shelterOf } from "./tags";
+
+/** Every pair of corners is tried, so the work grows with the square of their number. */
+const MOST_CORNERS = 1000;
+
+export type Line = Readonly<{ osmId: string; tags: Tags; nodes: readonly number[] }>;
+
+/** The corners round which a shortest walk can bend. */
+function innerCorners({ ringNodes, outerCount }: Outline, pointOf: (node: number) => Point): number[] {
+  return ringNodes.flatMap((ring, index) => {
+    const juts = jutsIn(ring.map(pointOf), index >= outerCount);
+    return ring.filter((_, corner) => juts[corner]);
+  });
+}
+
+function tagsAcross(floor: Outline, roofs: OutlineIndex): Tags {
+  // A line along the edge of a square touches the buildings around it, and must not pass for a corridor of theirs.
+  const isSquare = shelterOf(floor.tags) === "untagged" && !roofs.at(middleOf(floor));
+  return { highway: "footway", ...floor.tags, ...(isSquare && { covered: "no" }) };
+}
+
+/** Walkways across the halls that are mapped as areas, from each way in to the others, always inside the walls. */
+export function crossOpenFloors(
+  osm: OsmData,
+  plane: Plane,
+  walkways: readonly OsmWay[],
+  roofs: OutlineIndex,
+  findings: Finding[],
+): Line[] {
+  const floors = findOutlines(osm, plane, isOpenFloor, findings);
+  const pointOf = (node: number): Point => plane.toPoint(osm.nodes.get(node)!);
+  const isPassable = (node: number): boolean => !isBarred(osm.nodes.get(node)!.tags);
+  const findDoors = createDoorFinder(osm, floors, walkways, pointOf);
+
+  return floors.flatMap((floor) => {
+    const doors = findDoors(floor).filter(isPassable);
+    const nodes = unique([...doors, ...innerCorners(floor, pointOf).filter(isPassable)]);
+    if (nodes.length > MOST_CORNERS) {
+      findings.push({ topic: "intricate", osmId: floor.id, detail: `${nodes.length} corners and doors` });
+      return [];
+    }
+    const tags = tagsAcross(floor, roofs);
+    const pairs = joinInSight(floor, nodes.map(pointOf), doors.length);
+    return pairs.map(([a, b]) => ({ osmId: floor.id, tags, nodes: [nodes[a], nodes[b]] }));
+  });
+}
