@@ -4,5 +4,6 @@ import { winterTime } from "../test_utils/data";
 import { createRandom } from "../test_utils/random";
 import { simulateWalkers } from "../test_utils/walkers";
 
+const [seed = 1, count = 500] = process.argv.slice(2);
 const district = openDistrict(JSON.parse(readFileSync("frontend/assets/dataset.json", "utf8")));
-console.log(simulateWalkers(district, createRandom(Number(process.argv[2] ?? 1)), winterTime("12:00"), 500));
+console.log(simulateWalkers(district, createRandom(Number(seed)), winterTime("12:00"), Number(count)));

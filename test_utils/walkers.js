@@ -74,10 +74,8 @@ export function walkFaithfully(district, route, random) {
   return { arrived: false, recalculated, shortBy: 0 };
 }
 
-function distanceFromWalk({ points }, walk, point) {
-  return Math.min(
-    ...walk.arcs.map((_, index) => distanceToSegment(point, points[walk.nodes[index]], points[walk.nodes[index + 1]])),
-  );
+function isOffRoute({ points }, { arcs, nodes }, point) {
+  return arcs.every((_, index) => distanceToSegment(point, points[nodes[index]], points[nodes[index + 1]]) > 40);
 }
 
 /**
@@ -95,7 +93,7 @@ export function takeWrongBridge(district, route, random) {
   for (const { second, meters, point, guidance } of guide(district, route, walk, random)) {
     if (guidance.route !== route) reroutedAt = Math.min(reroutedAt, second);
     if (meters < walk.meters[fork]) continue;
-    const isOff = distanceFromWalk(district, route.walk, point) > 40;
+    const isOff = isOffRoute(district, route.walk, point);
     if (isOff) offAt ??= second;
     if (offAt === null) continue;
     if (!isOff || meters >= walk.totalMeters) return null;
@@ -116,6 +114,7 @@ export function simulateWalkers(district, random, at, count) {
   const shareOf = (items, test) => items.filter(test).length / items.length;
   return {
     arrived: shareOf(faithful, (walk) => walk.arrived),
+    arrivedWithin15M: shareOf(faithful, (walk) => walk.arrived && walk.shortBy <= 15),
     mostShortByM: Math.max(...faithful.map((walk) => walk.shortBy)),
     needlesslyRecalculated: shareOf(faithful, (walk) => walk.recalculated),
     reroutedInTime: shareOf(delays, (delay) => delay <= 30),

@@ -5,7 +5,7 @@ import { nearestNode } from "../network/nearest";
 import { planTrip, type Route, type Trip } from "../routing/plan";
 import { buildingsBehind, doorUses, indexAt, pointAt, shutDoors } from "../routing/walk";
 import { formatList } from "../wording";
-import { isUsable, type Fix } from "./fix";
+import { doubtOf, isUsable, type Fix } from "./fix";
 import { ADVANCE_WITHIN_M, isStepDone, mayBeAtEnd, type RouteFix } from "./pacing";
 import { advanceProgress, sight, startProgress, type Progress } from "./progress";
 import { OFF_ROUTE_M, onRouteAt, strayedTo, weighFix, type Straying } from "./straying";
@@ -96,10 +96,12 @@ function replan(district: District, guidance: Guidance, node: number, now: numbe
 }
 
 function followPosition(guidance: Guidance, now: number): Guidance {
-  const { route, progress, lastFix } = guidance;
+  const { route, progress, lastFix, straying } = guidance;
   if (lastFix === null) return guidance;
   const nearEndSince = guidance.nearEndSince ?? (mayBeAtEnd(route, progress.meters, lastFix) ? now : null);
-  const nearEndMs = nearEndSince === null ? -1 : now - nearEndSince;
+  // Neither time with no fix nor a fix that may be down another corridor shows that the walker has stayed at the end.
+  const nearEndMs =
+    nearEndSince === null || straying.suspicion?.sideShare ? -1 : Math.max(0, progress.at - nearEndSince);
   let { trackedStep, trackedSince, shownStep } = guidance;
   // Steps that the walker has already left behind with Next need no time on screen.
   const inStepMs = (): number => (trackedStep < guidance.shownStep ? Infinity : now - trackedSince);
@@ -130,6 +132,10 @@ function rejoin(district: District, guidance: Guidance, now: number): Guidance {
   return guidance.notice?.text === OFF_ROUTE ? guidance : { ...guidance, notice: { text: OFF_ROUTE, until: Infinity } };
 }
 
+function carryOn(district: District, guidance: Guidance, now: number): Guidance {
+  return rejoin(district, steadyArrival(followPosition(guidance, now), now), now);
+}
+
 export function applyFix(district: District, guidance: Guidance, fix: Fix, now: number): Guidance {
   if (!isUsable(fix) || guidance.blocked || hasArrived(guidance)) return guidance;
   const { route, progress } = guidance;
@@ -138,7 +144,7 @@ export function applyFix(district: District, guidance: Guidance, fix: Fix, now: 
   const sighting = sight(district, route.walk, progress, point, accuracy, now, walkedMeters(guidance));
   const lastNode = route.walk.nodes[passedNode(guidance)];
   const straying = weighFix(district, guidance.straying, { point, accuracy, offBy: sighting.offBy }, lastNode, now);
-  if (sighting.offBy > OFF_ROUTE_M) return rejoin(district, { ...guidance, straying }, now);
+  if (sighting.offBy > OFF_ROUTE_M + doubtOf(accuracy) / 2) return rejoin(district, { ...guidance, straying }, now);
   const moved = {
     ...guidance,
     straying,
@@ -146,7 +152,7 @@ export function applyFix(district: District, guidance: Guidance, fix: Fix, now: 
     lastFix: { along: sighting.along, accuracy },
     notice: guidance.notice?.text === OFF_ROUTE ? null : guidance.notice,
   };
-  return rejoin(district, steadyArrival(followPosition(moved, now), now), now);
+  return carryOn(district, moved, now);
 }
 
 /** Lets time pass: steps go on between fixes, and the doors ahead are checked again at the walker's real pace. */
@@ -165,7 +171,7 @@ export function applyTime(district: District, guidance: Guidance, now: number): 
     return replan(district, guidance, walk.nodes[node], now, `${names} will be closed when you get there.`);
   }
   const notice = guidance.notice && now < guidance.notice.until ? guidance.notice : null;
-  return rejoin(district, steadyArrival(followPosition({ ...guidance, notice }, now), now), now);
+  return carryOn(district, { ...guidance, notice }, now);
 }
 
 /** Next (1) or Back (-1). */

@@ -20,14 +20,16 @@ const SIDE_WALK_SLACK_M = 20;
  * How far past 40 m a fix must be, in units of its doubt. Drift comes and goes while a wrong turn lasts, so on a side
  * walkway the margin fades to nothing. `npm run simulate` shows what a change does to both kinds of mistake.
  */
-const MARGIN = { anywhere: 1.3, onSideWalkway: 0.9, fadePerSecond: 0.04 };
+const MARGIN = { anywhere: 1.5, onSideWalkway: 0.9, fadePerSecond: 0.04 };
+/** `sideShare` is the share of about this many latest fixes that a side walkway explains. */
+const SIDE_MEMORY_FIXES = 8;
 
 export type Sample = Readonly<{ point: Point; accuracy: number; offBy: number }>;
 
 /** The evidence that the walker has left the route. */
 export type Straying = Readonly<{
   lastOnRoute: number;
-  suspicion: Readonly<{ since: number; leftNear: number; fixes: number; last: Sample; onSideWalkway: boolean }> | null;
+  suspicion: Readonly<{ since: number; leftNear: number; fixes: number; last: Sample; sideShare: number }> | null;
 }>;
 
 export function onRouteAt(now: number): Straying {
@@ -65,14 +67,16 @@ export function weighFix(
   };
   const onSideWalkway = fitsSideWalkway(district, leftNear, sample, (now - since) / 1000);
   if (fixes === 0 && !onSideWalkway && offBy <= OFF_ROUTE_M) return onRouteAt(now);
-  return { ...straying, suspicion: { since, leftNear, fixes: fixes + 1, last: sample, onSideWalkway } };
+  const before = straying.suspicion?.sideShare ?? 0;
+  const sideShare = before + (Number(onSideWalkway) - before) / Math.min(fixes + 1, SIDE_MEMORY_FIXES);
+  return { ...straying, suspicion: { since, leftNear, fixes: fixes + 1, last: sample, sideShare } };
 }
 
 /** The fix that shows the walker to be off the route, once there is evidence enough. */
 export function strayedTo({ suspicion }: Straying, now: number): Sample | null {
   if (!suspicion || suspicion.fixes < FEWEST_FIXES || now - suspicion.since < OFF_ROUTE_MS) return null;
-  const { last, since, onSideWalkway } = suspicion;
+  const { last, since, sideShare } = suspicion;
   const faded = (MARGIN.fadePerSecond * (now - since - OFF_ROUTE_MS)) / 1000;
-  const margin = onSideWalkway ? Math.max(0, MARGIN.onSideWalkway - faded) : MARGIN.anywhere;
+  const margin = sideShare * Math.max(0, MARGIN.onSideWalkway - faded) + (1 - sideShare) * MARGIN.anywhere;
   return last.offBy > OFF_ROUTE_M + doubtOf(last.accuracy) * margin ? last : null;
 }
