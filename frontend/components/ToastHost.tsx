@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastManager from "toastify-react-native";
 import { colors, radius, shadows, space, type } from "@/app/styles/theme";
+import { useMapStore } from "@/hooks/useMapStore";
 
 const ABOVE_TAB_BAR = 84;
 const GROUNDS = { success: colors.open, error: colors.alert, info: colors.guidance } as const;
@@ -17,19 +18,19 @@ function renderToast({ text1, type: kind }: Readonly<{ text1: string; type: keyo
 
 const CONFIG = { success: renderToast, error: renderToast, info: renderToast };
 
+/** Rides above the map's sheet, and lets taps through: as a modal, a toast would block them for as long as it shows. */
 export function ToastHost(): ReactElement {
-  // As a modal, a toast would block every tap for as long as it shows.
+  const sheetHeight = useMapStore((state) => (state.isFocused ? state.sheetHeight : 0));
+  const bottomOffset = useSafeAreaInsets().bottom + sheetHeight + ABOVE_TAB_BAR;
   return (
-    <ToastManager
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-      useModal={false}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.host]}>
+      <ToastManager config={CONFIG} position="bottom" bottomOffset={bottomOffset} useModal={false} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { pointerEvents: "none" },
   toast: {
     marginHorizontal: space.l,
     paddingHorizontal: space.l,

@@ -1,5 +1,7 @@
 import type { Category, NetworkNode, Place } from "./schema";
 
+export const UNNAMED_RAMP = "Parking ramp (unnamed)";
+
 const CATEGORY_LABELS: Record<Category, string> = {
   restaurant: "Food",
   coffee: "Coffee",

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { groupBy } from "../collections";
 import { formatMoment, formatTime } from "../hours/wording";
 import type { District } from "../network/district";
 import { formatDuration, formatList, formatMeters } from "../wording";
@@ -14,20 +15,15 @@ function nameBuildings(district: District, ids: readonly string[], singular: str
 }
 
 function closingMessages(district: District, warnings: readonly Warning[]): Message[] {
-  const namesByTime = new Map<number, string[]>();
-  for (const warning of warnings) {
-    if (warning.kind !== "closing-soon") continue;
-    const name =
-      district.places.get(warning.placeId ?? warning.buildingId ?? "")?.name ?? "A bridge or door on the way";
-    const label = warning.buildingId && !warning.placeId ? district.buildingName(warning.buildingId) : name;
-    namesByTime.set(warning.closesAt, [...(namesByTime.get(warning.closesAt) ?? []), label]);
-  }
-  return [...namesByTime]
-    .sort(([a], [b]) => a - b)
-    .map(([closesAt, names]) => ({
-      tone: "caution",
-      text: `${formatList(names, Infinity)} ${names.length === 1 ? "closes" : "close"} soon, at ${formatTime(district.calendar, closesAt)}`,
-    }));
+  const closing = warnings.filter((warning) => warning.kind === "closing-soon").sort((a, b) => a.closesAt - b.closesAt);
+  return [...groupBy(closing, ({ closesAt }) => closesAt)].map(([closesAt, together]) => {
+    const names = together.map(({ placeId, buildingId }) => {
+      if (placeId) return district.places.get(placeId)!.name;
+      return buildingId ? district.buildingName(buildingId) : "A bridge or door on the way";
+    });
+    const subject = `${formatList(names, Infinity)} ${names.length === 1 ? "closes" : "close"}`;
+    return { tone: "caution", text: `${subject} soon, at ${formatTime(district.calendar, closesAt)}` };
+  });
 }
 
 /** A route's warnings in words, the most pressing first. */

@@ -1,4 +1,5 @@
 import { unique } from "@skyway/core/collections";
+import { UNNAMED_RAMP } from "@skyway/core/dataset/labels";
 import type { Category } from "@skyway/core/dataset/schema";
 import { isBarred, isElevator } from "../network/tags";
 import type { Tags } from "../osm/model";
@@ -13,7 +14,7 @@ const LANDMARK =
 const PLAIN_NAMES: Partial<Record<Category, string>> = {
   restroom: "Restroom",
   elevator: "Elevator",
-  parking: "Parking ramp (unnamed)",
+  parking: UNNAMED_RAMP,
   coffee: "Café (unnamed)",
   restaurant: "Restaurant (unnamed)",
 };

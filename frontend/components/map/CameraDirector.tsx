@@ -4,6 +4,7 @@ import { useMapStore } from "@/hooks/useMapStore";
 import { useTripStore } from "@/hooks/useTripStore";
 import { useUserPoint } from "@/hooks/useUserPoint";
 import { district } from "@/lib/district";
+import { outlines } from "@/lib/map/outlines";
 import { frame, type Size } from "@/lib/map/viewport";
 import type { CanvasHandle } from "./canvas-types";
 
@@ -32,7 +33,10 @@ export function CameraDirector({ canvas, size, routeNodes }: Props): null {
   function findSubject(): Subject | null {
     const pointsOf = (nodes: readonly number[]): Point[] => nodes.map((node) => district.points[node]);
     if (wantsUser.current && !step) return user && { points: [user], finest: FINEST_SCALE.user };
-    if (selected) return { points: [district.plane.toPoint(selected)], finest: FINEST_SCALE.place };
+    if (selected) {
+      const corners = outlines.get(selected.id)?.corners ?? [];
+      return { points: [district.plane.toPoint(selected), ...corners], finest: FINEST_SCALE.place };
+    }
     if (step) {
       const points = pointsOf(routeNodes.slice(step.first, step.last + 1));
       const isAtHand = user && points.some((point) => distance(point, user) < 3 * FOLLOW_STEP_M);

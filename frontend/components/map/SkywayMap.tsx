@@ -62,12 +62,14 @@ export function SkywayMap({ size, route, isLater }: Props): ReactElement {
   const canvas = useRef<CanvasHandle>(null);
   const [camera, setCamera] = useState(HOME);
   const layers = useMapStore((state) => state.layers);
+  const top = useMapStore((state) => state.headerHeight);
+  const bottom = useMapStore((state) => state.sheetHeight);
   const main = useTripStore((state) => state.selected ?? state.ends?.destination?.place ?? null);
   const routeNodes = useSteady(route?.walk.nodes ?? []);
   const selection = useMemo(() => selectedShapes(main && isBuilding(main) ? main.id : null), [main]);
   const marks = useMemo(
-    () => placeMarks({ viewport: { ...camera, ...size }, layers, main, routeNodes }),
-    [camera, size, layers, main, routeNodes],
+    () => placeMarks({ viewport: { ...camera, ...size }, insets: { top, bottom }, layers, main, routeNodes }),
+    [camera, size, top, bottom, layers, main, routeNodes],
   );
 
   return (

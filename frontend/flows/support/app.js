@@ -57,6 +57,19 @@ export function driveApp(page, url) {
       await app.pick(from);
       await expect(button(`From: ${from}`)).toBeVisible();
     },
+    /** Gives the browser a position, with location allowed. */
+    async standAt({ lat, lon }, accuracy = 5) {
+      await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+      await page.context().grantPermissions(["geolocation"]);
+    },
+    setVisible: (isVisible) =>
+      page.evaluate(
+        (state) => {
+          Object.defineProperty(document, "visibilityState", { value: state, configurable: true });
+          document.dispatchEvent(new Event("visibilitychange"));
+        },
+        isVisible ? "visible" : "hidden",
+      ),
     async raiseSheet() {
       await button("Show more").click();
       await expect(button("Show less")).toBeVisible();

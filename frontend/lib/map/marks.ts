@@ -1,20 +1,19 @@
 import { getOrCreate } from "@skyway/core/collections";
-import { isBuilding } from "@skyway/core/dataset/labels";
+import { isBuilding, UNNAMED_RAMP } from "@skyway/core/dataset/labels";
 import type { Category, Place } from "@skyway/core/dataset/schema";
-import { boxesOverlap, distance, interpolate, ringArea, toRing, type Box, type Point } from "@skyway/core/geometry";
+import { distance, interpolate, type Point } from "@skyway/core/geometry";
 import type { IconName } from "@/app/icons";
 import { district } from "../district";
 import { iconOf } from "../places";
+import { createBoard, GAP_PIXELS, type Board } from "./board";
 import { layOutText, type LabelText } from "./label-text";
+import { outlines } from "./outlines";
 import { fromLatLon } from "./shapes";
-import { groundBox, type Size, type Viewport } from "./viewport";
+import type { Insets, Size, Viewport } from "./viewport";
 
-/** The phone's map slows down with more. One is kept for the dot. */
-export const MOST_MARKERS = 150;
 const PIN: Size = { width: 26, height: 26 };
 const MAIN_PIN: Size = { width: 34, height: 34 };
 const START: Size = { width: 18, height: 18 };
-const GAP_PIXELS = 4;
 const ROUTE_PIXELS = 8;
 /** Closer than this, in metres a pixel, businesses are named with no layer on. */
 const TENANT_SCALE = 0.45;
@@ -33,6 +32,8 @@ export type Mark = Size &
 
 export type MarkRequest = Readonly<{
   viewport: Viewport;
+  /** What the header and the sheet cover. */
+  insets: Insets;
   layers: readonly Category[];
   /** The selected place, or the destination. */
   main: Place | null;
@@ -42,14 +43,7 @@ export type MarkRequest = Readonly<{
 type Site = Readonly<{ place: Place; point: Point }>;
 
 const sites: readonly Site[] = district.dataset.places
-  .map((place) => {
-    const polygon = isBuilding(place) && district.buildings.get(place.id)!.polygon;
-    return {
-      place,
-      point: district.plane.toPoint(place),
-      area: polygon ? ringArea(toRing(polygon.map(fromLatLon))) : 0,
-    };
-  })
+  .map((place) => ({ place, point: district.plane.toPoint(place), area: outlines.get(place.id)?.area ?? 0 }))
   .sort((a, b) => b.area - a.area);
 
 const streetSegments = district.dataset.streets
@@ -62,54 +56,12 @@ const streetSegments = district.dataset.streets
 const texts = new Map<Place, LabelText>();
 
 function textOf(place: Place): LabelText {
-  const isUnnamedRamp = place.name.startsWith("Parking ramp (unnamed)");
-  const name = isUnnamedRamp
-    ? "Parking ramp (unnamed)"
-    : isBuilding(place)
-      ? district.buildingName(place.id)
-      : place.name;
-  return getOrCreate(texts, place, () => layOutText(name));
+  // On the map, where it is says which one it is.
+  if (place.name.startsWith(UNNAMED_RAMP)) return getOrCreate(texts, place, () => layOutText(UNNAMED_RAMP));
+  return getOrCreate(texts, place, () => layOutText(isBuilding(place) ? district.buildingName(place.id) : place.name));
 }
 
-/** Keeps track of what is taken, in cells a label wide, so that each try looks at its neighbours only. */
-function createBoard({ center, width, height, metersPerPixel }: Viewport) {
-  const view = groundBox(center, { width, height }, metersPerPixel);
-  const cellSize = 96 * metersPerPixel;
-  const cells = new Map<number, Box[]>();
-  const marks: Mark[] = [];
-
-  function cellsUnder([west, south, east, north]: Box): Box[][] {
-    const found: Box[][] = [];
-    for (let x = Math.floor(west / cellSize); x * cellSize <= east; x++) {
-      for (let y = Math.floor(south / cellSize); y * cellSize <= north; y++)
-        found.push(getOrCreate(cells, x * 65536 + y, () => []));
-    }
-    return found;
-  }
-
-  const boxOf = (point: Point, size: Size): Box =>
-    groundBox(point, { width: size.width + GAP_PIXELS, height: size.height + GAP_PIXELS }, metersPerPixel);
-  const reserve = (point: Point, size: Size, box = boxOf(point, size)): void =>
-    cellsUnder(box).forEach((cell) => cell.push(box));
-
-  return {
-    marks,
-    reserve,
-    shows: ({ x, y }: Point): boolean => x > view[0] && x < view[2] && y > view[1] && y < view[3],
-    add(mark: Mark, isForced: boolean = false): boolean {
-      const box = boxOf(mark.point, mark);
-      const isTaken = !isForced && cellsUnder(box).some((cell) => cell.some((other) => boxesOverlap(box, other)));
-      if (isTaken || marks.length >= MOST_MARKERS - 1) return false;
-      reserve(mark.point, mark, box);
-      marks.push(mark);
-      return true;
-    },
-  };
-}
-
-type Board = ReturnType<typeof createBoard>;
-
-function addLabel(board: Board, { place, point }: Site, metersPerPixel: number, pin?: Size): void {
+function addLabel(board: Board<Mark>, { place, point }: Site, metersPerPixel: number, pin?: Size): void {
   const text = textOf(place);
   const kind = isBuilding(place) || pin ? "building" : "tenant";
   const clear = pin ? pin.height / 2 + GAP_PIXELS + 1 : ROUTE_PIXELS + GAP_PIXELS;
@@ -132,7 +84,7 @@ function addLabel(board: Board, { place, point }: Site, metersPerPixel: number, 
   );
 }
 
-function addStreetNames(board: Board, metersPerPixel: number): void {
+function addStreetNames(board: Board<Mark>, metersPerPixel: number): void {
   const named = new Set<string>();
   for (const { name, a, b, meters } of streetSegments) {
     const stops = Math.floor(meters / (50 * metersPerPixel));
@@ -153,16 +105,15 @@ function addStreetNames(board: Board, metersPerPixel: number): void {
 }
 
 /** The pins and names that fit in view without touching each other or hiding the route, the most wanted first. */
-export function placeMarks({ viewport, layers, main, routeNodes }: MarkRequest): Mark[] {
+export function placeMarks({ viewport, insets, layers, main, routeNodes }: MarkRequest): Mark[] {
   const { metersPerPixel } = viewport;
-  const board = createBoard(viewport);
+  const board = createBoard<Mark>(viewport, insets);
   const inView = sites.filter(({ place, point }) => place !== main && board.shows(point));
   const route = routeNodes.map((node) => district.points[node]);
 
-  if (route.length > 0) board.add({ ...START, kind: "start", key: "start", point: route[0] }, true);
+  if (route.length > 0) board.force({ ...START, kind: "start", key: "start", point: route[0] });
   const mainSite = main && { place: main, point: district.plane.toPoint(main) };
-  if (mainSite)
-    board.add({ ...MAIN_PIN, ...mainSite, kind: "main-pin", key: `main ${main.id}`, icon: iconOf(main) }, true);
+  if (mainSite) board.force({ ...MAIN_PIN, ...mainSite, kind: "main-pin", key: `main ${main.id}`, icon: iconOf(main) });
   route.slice(1).forEach((end, index) => {
     const steps = Math.ceil(distance(route[index], end) / (ROUTE_PIXELS * 2 * metersPerPixel));
     for (let step = 0; step < steps; step++) {
@@ -191,5 +142,5 @@ export function placeMarks({ viewport, layers, main, routeNodes }: MarkRequest):
   buildings.filter(({ place }) => !onRoute.has(place.id)).forEach(label);
   addStreetNames(board, metersPerPixel);
   if (metersPerPixel < TENANT_SCALE) plain.filter(({ place }) => !isBuilding(place)).forEach(label);
-  return board.marks;
+  return board.items;
 }

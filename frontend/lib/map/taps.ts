@@ -1,9 +1,9 @@
 import { minBy } from "@skyway/core/collections";
 import type { Place } from "@skyway/core/dataset/schema";
-import { distance, ringArea, ringsContain, toRing, type Point } from "@skyway/core/geometry";
+import { distance, ringsContain, type Point } from "@skyway/core/geometry";
 import { district } from "../district";
 import type { Mark } from "./marks";
-import { fromLatLon } from "./shapes";
+import { outlines } from "./outlines";
 
 /** A thumb lands this far from the edge of what it aims at. */
 const SLOP_PIXELS = 14;
@@ -16,10 +16,7 @@ export function placeAt(point: Point, marks: readonly Mark[], metersPerPixel: nu
     pixelsOff,
   );
   if (pin?.place) return pin.place;
-  const under = district.dataset.buildings.flatMap(({ id, polygon }) => {
-    const ring = polygon && toRing(polygon.map(fromLatLon));
-    return ring && ringsContain([ring], point) ? { id, area: ringArea(ring) } : [];
-  });
+  const under = [...outlines.values()].filter(({ ring }) => ringsContain([ring], point));
   const smallest = minBy(under, ({ area }) => area);
   return smallest ? district.places.get(smallest.id)! : null;
 }

@@ -8,7 +8,7 @@ export type Insets = Readonly<{ top: number; bottom: number }>;
 export const CAMERA_MOVE_MS = 500;
 export const ZOOM_RANGE = { least: 13, most: 20 } as const;
 const EQUATOR_METERS_PER_PIXEL = 156_543.03;
-const FRAME_MARGIN = 36;
+const FRAME_MARGIN = 44;
 const WIDEST_METERS_PER_PIXEL = 12;
 
 /** The scale of zoom level 0 at a latitude. Each level halves it. */
