@@ -35,6 +35,8 @@ function Tabs(): ReactElement {
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
         tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={color} size={24} />,
+        tabBarIconStyle: { height: 24 },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
         tabBarInactiveTintColor: colors.textSoft,
         tabBarStyle: hasTrip && route.name === "Map" ? { display: "none" } : undefined,
       })}

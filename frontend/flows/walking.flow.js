@@ -51,7 +51,8 @@ for (const [name, from, to, coordinates] of [
       }
 
       await expect(app.text("You have arrived")).toBeVisible();
-      expect([...new Set(await page.evaluate(() => window.shown))]).toEqual(steps.map(({ text }) => text));
+      const shown = (await page.evaluate(() => window.shown)).map((text) => text.replace(/\s/g, " "));
+      expect([...new Set(shown)]).toEqual(steps.map(({ text }) => text));
       await expect(page.locator(".shapes-walked")).toHaveCount(1);
       await app.button("Finish").click();
       await app.tab("About");

@@ -7,6 +7,7 @@ import { Icon } from "@/app/icons";
 import { colors, layout, space, type } from "@/app/styles/theme";
 import { stepBy } from "@/hooks/guidance";
 import { resetTrip, useTripStore } from "@/hooks/useTripStore";
+import { keepUnits } from "@/lib/typography";
 import { Button } from "../Button";
 import { MessageBar } from "../MessageBar";
 import { iconOfStep } from "../route/StepList";
@@ -33,11 +34,11 @@ export function GuidanceHeader(): ReactElement | null {
         <Icon name={iconOfStep(step)} size={34} color={colors.onDark} />
         <View style={styles.words}>
           <Text style={styles.instruction} maxFontSizeMultiplier={MOST_TEXT_GROWTH} testID="current-step">
-            {step.text}
+            {keepUnits(step.text)}
           </Text>
           {next && (
             <Text style={styles.next} maxFontSizeMultiplier={MOST_TEXT_GROWTH} numberOfLines={2} testID="next-step">
-              Then: {next.text}
+              Then: {keepUnits(next.text)}
             </Text>
           )}
         </View>

@@ -19,7 +19,7 @@ function describeProgress(guidance: Guidance | null): Readonly<{ title: string; 
   const meters = Math.max(0, guidance.route.walk.totalMeters - walkedMeters(guidance));
   return {
     title: `${formatDuration(remainingMs(guidance) / 1000)} left`,
-    detail: `${formatMeters(Math.ceil(meters / 10) * 10)} · arrive ${formatTime(district.calendar, guidance.arrivalAt)}`,
+    detail: `${formatMeters(Math.max(1, Math.round(meters / 10)) * 10)} · arrive ${formatTime(district.calendar, guidance.arrivalAt)}`,
   };
 }
 

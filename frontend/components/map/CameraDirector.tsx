@@ -1,3 +1,4 @@
+import type { Place } from "@skyway/core/dataset/schema";
 import { distance, type Point } from "@skyway/core/geometry";
 import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import { useMapStore } from "@/hooks/useMapStore";
@@ -16,6 +17,11 @@ const FOLLOW_STEP_M = 25;
 type Props = Readonly<{ canvas: RefObject<CanvasHandle | null>; size: Size; routeNodes: readonly number[] }>;
 type Subject = Readonly<{ points: readonly Point[]; finest: number }>;
 
+function placeSubject(place: Place): Subject {
+  const corners = outlines.get(place.id)?.corners ?? [];
+  return { points: [district.plane.toPoint(place), ...corners], finest: FINEST_SCALE.place };
+}
+
 /** Points the camera at what matters now: the selected place, the current step, the route or the user. */
 export function CameraDirector({ canvas, size, routeNodes }: Props): null {
   const selected = useTripStore((state) => state.selected);
@@ -33,10 +39,7 @@ export function CameraDirector({ canvas, size, routeNodes }: Props): null {
   function findSubject(): Subject | null {
     const pointsOf = (nodes: readonly number[]): Point[] => nodes.map((node) => district.points[node]);
     if (wantsUser.current && !step) return user && { points: [user], finest: FINEST_SCALE.user };
-    if (selected) {
-      const corners = outlines.get(selected.id)?.corners ?? [];
-      return { points: [district.plane.toPoint(selected), ...corners], finest: FINEST_SCALE.place };
-    }
+    if (selected) return placeSubject(selected);
     if (step) {
       const points = pointsOf(routeNodes.slice(step.first, step.last + 1));
       const isAtHand = user && points.some((point) => distance(point, user) < 3 * FOLLOW_STEP_M);
@@ -45,11 +48,8 @@ export function CameraDirector({ canvas, size, routeNodes }: Props): null {
         finest: FINEST_SCALE.step,
       };
     }
-    if (!destination && routeNodes.length === 0) return null;
-    const ends = [
-      ...pointsOf(origin ? [origin.node] : []),
-      ...(destination ? [district.plane.toPoint(destination)] : []),
-    ];
+    if (!origin) return destination ? placeSubject(destination) : null;
+    const ends = [district.points[origin.node], ...(destination ? [district.plane.toPoint(destination)] : [])];
     return { points: [...pointsOf(routeNodes), ...ends], finest: FINEST_SCALE.route };
   }
 

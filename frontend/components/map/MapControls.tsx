@@ -4,18 +4,20 @@ import { colors, space } from "@/app/styles/theme";
 import { askForLocation, nodeNearUser, useLocationStore } from "@/hooks/useLocationStore";
 import { useMapStore } from "@/hooks/useMapStore";
 import { useTripStore } from "@/hooks/useTripStore";
+import { LOCATE_SIZE } from "@/lib/map/viewport";
 import { settings } from "@/lib/settings";
 import { toast } from "@/lib/toast";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
 
-const BUTTON_SIZE = 50;
+/** A fix that comes within this time needs no word. */
+const QUICK_FIX_MS = 1500;
 
 async function locate(): Promise<void> {
   if (!(await askForLocation())) return toast("info", "Location is off for this app. You can allow it in Settings.");
   const { fix } = useLocationStore.getState();
   if (fix && nodeNearUser() === null) return toast("info", "You are not near the skyway");
-  if (!fix) toast("info", "Looking for your position…");
+  setTimeout(() => useLocationStore.getState().fix ?? toast("info", "Looking for your position…"), QUICK_FIX_MS);
   useMapStore.setState(({ locateCount }) => ({ locateCount: locateCount + 1 }));
 }
 
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
   },
   left: { gap: space.s, pointerEvents: "box-none" },
   logo: { width: 88, height: 32 },
-  locate: { width: BUTTON_SIZE, height: BUTTON_SIZE },
+  locate: { width: LOCATE_SIZE, height: LOCATE_SIZE },
 });

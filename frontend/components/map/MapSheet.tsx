@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { colors, radius, shadows, space } from "@/app/styles/theme";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, shadows, space, TOUCH_SIZE } from "@/app/styles/theme";
 import { useMapStore } from "@/hooks/useMapStore";
+import { Touchable } from "../Touchable";
 
 const HANDLE_HEIGHT = 24;
 /** Enough of what lies below to show that there is more. */
-const GLIMPSE = 44;
+const GLIMPSE = 34;
 const LOWEST = 120;
 /** At rest a sheet leaves at least this share of the room to the map. */
 const MAP_SHARE = 0.35;
@@ -30,15 +31,13 @@ export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Pr
 
   const renderHandle = useCallback(
     () => (
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={isRaised ? "Show less" : "Show more"}
-        hitSlop={10}
         style={styles.handle}
         onPress={() => sheet.current?.snapToIndex(isRaised ? 0 : 1)}
       >
         <View style={styles.grabBar} />
-      </Pressable>
+      </Touchable>
     ),
     [isRaised],
   );
@@ -70,7 +69,7 @@ export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Pr
 
 const styles = StyleSheet.create({
   background: { backgroundColor: colors.sheet, borderRadius: radius.l, ...shadows.sheet },
-  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  handle: { alignSelf: "center", alignItems: "center", width: 96, marginVertical: (HANDLE_HEIGHT - TOUCH_SIZE) / 2 },
   grabBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.fieldBorder },
   content: { paddingHorizontal: space.l, paddingBottom: space.l },
   summary: { gap: space.s, paddingBottom: space.m },

@@ -66,10 +66,12 @@ export function SkywayMap({ size, route, isLater }: Props): ReactElement {
   const bottom = useMapStore((state) => state.sheetHeight);
   const main = useTripStore((state) => state.selected ?? state.ends?.destination?.place ?? null);
   const routeNodes = useSteady(route?.walk.nodes ?? []);
+  const origin = useTripStore((state) => state.ends?.origin?.node ?? null);
+  const start = routeNodes[0] ?? origin;
   const selection = useMemo(() => selectedShapes(main && isBuilding(main) ? main.id : null), [main]);
   const marks = useMemo(
-    () => placeMarks({ viewport: { ...camera, ...size }, insets: { top, bottom }, layers, main, routeNodes }),
-    [camera, size, top, bottom, layers, main, routeNodes],
+    () => placeMarks({ viewport: { ...camera, ...size }, insets: { top, bottom }, layers, main, start, routeNodes }),
+    [camera, size, top, bottom, layers, main, start, routeNodes],
   );
 
   return (

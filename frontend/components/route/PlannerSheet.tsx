@@ -11,6 +11,7 @@ import { useClock } from "@/hooks/useClock";
 import type { Planning } from "@/hooks/usePlan";
 import { resetTrip, useTripStore } from "@/hooks/useTripStore";
 import { district } from "@/lib/district";
+import { keepUnits } from "@/lib/typography";
 import { Button } from "../Button";
 import { Chip } from "../Chip";
 import { IconButton } from "../IconButton";
@@ -87,7 +88,7 @@ function Refusal({
       <SheetHeading title={title}>{closeButton}</SheetHeading>
       {lines.map((line, index) => (
         <Text key={line} style={index === 0 ? type.heading : type.detail}>
-          {line}
+          {keepUnits(line)}
         </Text>
       ))}
       <View style={layout.wrappingRow}>

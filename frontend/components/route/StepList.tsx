@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { Icon, type IconName } from "@/app/icons";
 import { colors, layout, space, type } from "@/app/styles/theme";
+import { keepUnits } from "@/lib/typography";
 
 /** A change of level or a bridge matters more than the turn after it. */
 export function iconOfStep({ kind, turn }: Step): IconName {
@@ -17,7 +18,7 @@ const StepRow = memo(function StepRow({ icon, text, meters }: RowProps): ReactEl
     <View role="listitem" style={styles.step}>
       <Icon name={icon} size={26} color={colors.text} />
       <View style={styles.words}>
-        <Text style={type.body}>{text}</Text>
+        <Text style={type.body}>{keepUnits(text)}</Text>
         <View style={layout.row}>
           {meters > 0 && <Text style={type.small}>{formatMeters(meters)}</Text>}
           <View style={styles.rule} />

@@ -49,6 +49,7 @@ export function driveApp(page, url) {
     async show(name) {
       await button("Search the skyway").click();
       await app.pick(name);
+      await expect(button("Directions")).toBeInViewport();
     },
     async plan(from, to) {
       await app.show(to);
@@ -56,6 +57,7 @@ export function driveApp(page, url) {
       await button(/^From: /).click();
       await app.pick(from);
       await expect(button(`From: ${from}`)).toBeVisible();
+      await expect(button("Close route")).toBeInViewport();
     },
     /** Gives the browser a position, with location allowed. */
     async standAt({ lat, lon }, accuracy = 5) {

@@ -1,6 +1,7 @@
 import { getOrCreate } from "@skyway/core/collections";
 import { boxesOverlap, type Box, type Point } from "@skyway/core/geometry";
-import { groundBox, type Insets, type Size, type Viewport } from "./viewport";
+import { space } from "@/app/styles/theme";
+import { groundBox, LOCATE_SIZE, type Insets, type Size, type Viewport } from "./viewport";
 
 /** The phone's map slows down with more. One is kept for the dot. */
 export const MOST_MARKERS = 150;
@@ -48,6 +49,9 @@ export function createBoard<Item extends Piece>(viewport: Viewport, { top, botto
     reserve(item.point, item);
     items.push(item);
   }
+
+  const inFromCorner = (LOCATE_SIZE / 2 + space.l) * metersPerPixel;
+  reserve({ x: view[2] - inFromCorner, y: view[1] + inFromCorner }, { width: LOCATE_SIZE, height: LOCATE_SIZE });
 
   return {
     items,

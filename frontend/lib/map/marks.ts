@@ -37,6 +37,8 @@ export type MarkRequest = Readonly<{
   layers: readonly Category[];
   /** The selected place, or the destination. */
   main: Place | null;
+  /** The node at which the trip starts. */
+  start: number | null;
   routeNodes: readonly number[];
 }>;
 
@@ -61,7 +63,7 @@ function textOf(place: Place): LabelText {
   return getOrCreate(texts, place, () => layOutText(isBuilding(place) ? district.buildingName(place.id) : place.name));
 }
 
-function addLabel(board: Board<Mark>, { place, point }: Site, metersPerPixel: number, pin?: Size): void {
+function addLabel(board: Board<Mark>, { place, point }: Site, metersPerPixel: number, pin?: Size): boolean {
   const text = textOf(place);
   const kind = isBuilding(place) || pin ? "building" : "tenant";
   const clear = pin ? pin.height / 2 + GAP_PIXELS + 1 : ROUTE_PIXELS + GAP_PIXELS;
@@ -73,7 +75,7 @@ function addLabel(board: Board<Mark>, { place, point }: Site, metersPerPixel: nu
     [across, 0],
     [-across, 0],
   ].filter(([x, y]) => pin || Math.hypot(x, y) * metersPerPixel < 45);
-  (pin ? asides : [[0, 0], ...asides]).some(([x, y]) =>
+  return (pin ? asides : [[0, 0], ...asides]).some(([x, y]) =>
     board.add({
       ...text,
       kind,
@@ -104,16 +106,7 @@ function addStreetNames(board: Board<Mark>, metersPerPixel: number): void {
   }
 }
 
-/** The pins and names that fit in view without touching each other or hiding the route, the most wanted first. */
-export function placeMarks({ viewport, insets, layers, main, routeNodes }: MarkRequest): Mark[] {
-  const { metersPerPixel } = viewport;
-  const board = createBoard<Mark>(viewport, insets);
-  const inView = sites.filter(({ place, point }) => place !== main && board.shows(point));
-  const route = routeNodes.map((node) => district.points[node]);
-
-  if (route.length > 0) board.force({ ...START, kind: "start", key: "start", point: route[0] });
-  const mainSite = main && { place: main, point: district.plane.toPoint(main) };
-  if (mainSite) board.force({ ...MAIN_PIN, ...mainSite, kind: "main-pin", key: `main ${main.id}`, icon: iconOf(main) });
+function reserveRoute(board: Board<Mark>, route: readonly Point[], metersPerPixel: number): void {
   route.slice(1).forEach((end, index) => {
     const steps = Math.ceil(distance(route[index], end) / (ROUTE_PIXELS * 2 * metersPerPixel));
     for (let step = 0; step < steps; step++) {
@@ -121,26 +114,55 @@ export function placeMarks({ viewport, insets, layers, main, routeNodes }: MarkR
       if (board.shows(point)) board.reserve(point, { width: ROUTE_PIXELS / 2, height: ROUTE_PIXELS / 2 });
     }
   });
-  if (mainSite) addLabel(board, mainSite, metersPerPixel, MAIN_PIN);
+}
 
-  const onRoute = new Set(routeNodes.map((node) => district.dataset.nodes[node].buildingId));
-  const [pinnable, plain] = [true, false].map((isOn) =>
-    inView.filter(({ place }) => layers.includes(place.category) === isOn),
-  );
-  const pinned = new Set<Site>();
-  for (const site of pinnable) {
-    if (!board.add({ ...PIN, ...site, kind: "pin", key: `pin ${site.place.id}`, icon: iconOf(site.place) })) continue;
-    pinned.add(site);
-    // A hand-added ramp has no outline, so its name is all that says what it is.
-    if (site.place.source === "curated") addLabel(board, site, metersPerPixel, PIN);
+/** The pins and names that fit in view without touching each other or hiding the route, the most wanted first. */
+export function placeMarks({ viewport, insets, layers, main, start, routeNodes }: MarkRequest): Mark[] {
+  const { metersPerPixel } = viewport;
+  const { nodes } = district.dataset;
+  const board = createBoard<Mark>(viewport, insets);
+  const named = new Set<Place>();
+  const pins = new Map<Place, Size>();
+
+  function pin({ place, point }: Site, kind: "pin" | "main-pin"): void {
+    const size = kind === "pin" ? PIN : MAIN_PIN;
+    const mark = { ...size, place, point, kind, key: `${kind} ${place.id}`, icon: iconOf(place) };
+    if (kind === "main-pin") board.force(mark);
+    else if (!board.add(mark)) return;
+    pins.set(place, size);
   }
 
-  const buildings = inView.filter((site) => isBuilding(site.place) && !pinned.has(site));
-  const label = (site: Site): void => addLabel(board, site, metersPerPixel, pinned.has(site) ? PIN : undefined);
-  buildings.filter(({ place }) => onRoute.has(place.id)).forEach(label);
-  if (metersPerPixel < PIN_NAME_SCALE) [...pinned].filter(({ place }) => place.source !== "curated").forEach(label);
-  buildings.filter(({ place }) => !onRoute.has(place.id)).forEach(label);
+  function label(site: Site, beside: Size | undefined = pins.get(site.place)): void {
+    if (!named.has(site.place) && addLabel(board, site, metersPerPixel, beside)) named.add(site.place);
+  }
+
+  const mainSite = main && { place: main, point: district.plane.toPoint(main) };
+  const startBuilding = start === null ? undefined : district.places.get(nodes[start].buildingId ?? "");
+  if (start !== null) board.force({ ...START, kind: "start", key: "start", point: district.points[start] });
+  if (mainSite) pin(mainSite, "main-pin");
+  reserveRoute(
+    board,
+    routeNodes.map((node) => district.points[node]),
+    metersPerPixel,
+  );
+  if (mainSite) label(mainSite);
+  if (startBuilding) label({ place: startBuilding, point: district.points[start!] }, START);
+
+  const inView = sites.filter(({ place, point }) => place !== main && board.shows(point));
+  const onRoute = new Set(routeNodes.map((node) => nodes[node].buildingId));
+  for (const site of inView) if (onRoute.has(site.place.id)) label(site);
+
+  const isNear = metersPerPixel < PIN_NAME_SCALE;
+  // From far out, pins would bury a trip.
+  const pinned = isNear || start === null ? inView.filter(({ place }) => layers.includes(place.category)) : [];
+  for (const site of pinned) {
+    pin(site, "pin");
+    // A hand-added ramp has no outline, so its name is all that says what it is.
+    if (site.place.source === "curated" && pins.has(site.place)) label(site);
+  }
+  for (const site of pinned) if (isNear && pins.has(site.place)) label(site);
+  for (const site of inView) if (isBuilding(site.place) && !pins.has(site.place)) label(site);
   addStreetNames(board, metersPerPixel);
-  if (metersPerPixel < TENANT_SCALE) plain.filter(({ place }) => !isBuilding(place)).forEach(label);
+  for (const site of metersPerPixel < TENANT_SCALE ? inView : []) label(site);
   return board.items;
 }

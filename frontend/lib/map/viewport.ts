@@ -6,6 +6,8 @@ export type Viewport = Camera & Size;
 export type Insets = Readonly<{ top: number; bottom: number }>;
 
 export const CAMERA_MOVE_MS = 500;
+/** The button in the map's bottom right corner. */
+export const LOCATE_SIZE = 50;
 export const ZOOM_RANGE = { least: 13, most: 20 } as const;
 const EQUATOR_METERS_PER_PIXEL = 156_543.03;
 const FRAME_MARGIN = 44;
