@@ -14,7 +14,7 @@ export const US_HOLIDAYS = { holidays: { country: "us", state: "Minnesota" } };
 
 const plane = createPlane({ lat: 45, lon: -93 });
 
-function toElements(letters, { buildings = {}, ways = {}, nodes = {} }) {
+function toElements(letters, { buildings = {}, ways = {}, nodes = {}, relations = [] }) {
   const elements = [];
   const add = (element) => elements.push({ id: elements.length + 1, ...element });
   const addNode = (point, tags) => add({ type: "node", ...plane.toPosition(point), tags });
@@ -27,6 +27,12 @@ function toElements(letters, { buildings = {}, ways = {}, nodes = {} }) {
     const [a, b] = [...corners].map((letter) => letters.get(letter));
     const ring = [a, { x: b.x, y: a.y }, b, { x: a.x, y: b.y }].map((point) => addNode(point));
     wayIds[corners] = `w${add({ type: "way", nodes: [...ring, ring[0]], tags: { building: "yes", ...tags } })}`;
+  }
+  for (const { tags, ...roles } of relations) {
+    const members = Object.entries(roles).flatMap(([role, paths]) =>
+      paths.map((path) => ({ type: "way", role, ref: wayIds[path].slice(1) })),
+    );
+    add({ type: "relation", tags, members });
   }
   return { elements, wayIds };
 }

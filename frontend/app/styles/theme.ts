@@ -39,7 +39,7 @@ export const mapColors = {
   walked: "#8c8c8c",
   label: "#2b1a1d",
   labelBacking: "rgba(255, 255, 255, 0.75)",
-  pin: "#0b7cc1",
+  pin: "#0a72b2",
   dot: "#1b53fd",
   dotHalo: "rgba(27, 83, 253, 0.2)",
 } as const;
