@@ -1,6 +1,6 @@
 import type { Category, Place } from "@skyway/core/dataset/schema";
 import { endAt } from "@skyway/core/routing/plan";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useCallback, useDeferredValue, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
@@ -49,10 +49,12 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<"Sea
   const [chosen, setChosen] = useState<readonly Category[]>([]);
   const { reach, originName } = useReach();
   const { route } = usePlan();
-  const rows = useSearchRows(query, chosen[0], reach, params.purpose === "show" ? route : null);
+  // The letter or the chip shows at once, and its results in the next frame.
+  const [asked, category] = [useDeferredValue(query), useDeferredValue(chosen[0])];
+  const rows = useSearchRows(asked, category, reach, params.purpose === "show" ? route : null);
   const isUserNear = useLocationStore((state) => pickUser !== undefined && nodeNearUser(state) !== null);
   const canChangeOrigin = useTripStore((state) => params.purpose === "show" && state.ends === null);
-  const isAsking = query.trim() !== "" || chosen.length > 0;
+  const isAsking = asked.trim() !== "" || category !== undefined;
 
   // Kept beside the state, so that a keystroke does not hand every row a new callback.
   const typed = useRef("");
@@ -109,7 +111,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<"Sea
       </View>
       {isUserNear && !isAsking && <ListCard icon="locate" title="My location" onPress={chooseUser} />}
       {rows.length > 0 && (
-        <SearchList rows={rows} asked={`${query} ${chosen}`} onPick={choose} onRecall={changeQuery} />
+        <SearchList rows={rows} asked={`${asked} ${category}`} onPick={choose} onRecall={changeQuery} />
       )}
       {rows.length === 0 && !isAsking && (
         <EmptyState

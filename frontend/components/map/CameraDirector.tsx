@@ -14,6 +14,9 @@ const FINEST_SCALE = { place: 0.9, route: 0.6, step: 0.5, user: 0.9 } as const;
 /** The camera follows the dot in moves of this much, as each move lays the labels out again. */
 const FOLLOW_STEP_M = 25;
 
+/** One tap changes the subject, the header and the sheet in turn, and the camera moves once for them all. */
+const LAYOUT_SETTLES_MS = 40;
+
 type Props = Readonly<{ canvas: RefObject<CanvasHandle | null>; size: Size; routeNodes: readonly number[] }>;
 type Subject = Readonly<{ points: readonly Point[]; finest: number }>;
 
@@ -68,7 +71,10 @@ export function CameraDirector({ canvas, size, routeNodes }: Props): null {
     wantsUser.current = locateCount > 0;
     useMapStore.setState({ isPanned: false });
   }, [locateCount]);
-  useEffect(() => aim(), [selected, destination, origin, routeNodes, step, size, top, bottom, isPanned, locateCount]);
+  useEffect(() => {
+    const timer = setTimeout(() => aim(), LAYOUT_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, [selected, destination, origin, routeNodes, step, size, top, bottom, isPanned, locateCount]);
   useEffect(() => {
     const hasMoved = user && (!followed.current || distance(user, followed.current) > FOLLOW_STEP_M);
     if (hasMoved && (wantsUser.current || step)) aim();

@@ -1,5 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space, TOUCH_SIZE } from "@/app/styles/theme";
 import { useMapStore } from "@/hooks/useMapStore";
@@ -19,6 +28,8 @@ export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Pr
   const sheet = useRef<BottomSheet>(null);
   const [summaryHeight, setSummaryHeight] = useState(LOWEST);
   const [isRaised, setIsRaised] = useState(false);
+  // A long list of steps is mostly out of sight, and need not hold up the summary.
+  const hasAppeared = useDeferredValue(true, false);
   const room = Math.max(LOWEST + 1, mapHeight - useMapStore((state) => state.headerHeight) - space.s);
   const wanted = HANDLE_HEIGHT + summaryHeight + (children ? glimpse : 0);
   const resting = Math.round(Math.min(wanted, Math.max(LOWEST, room * (1 - MAP_SHARE))));
@@ -61,7 +72,7 @@ export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Pr
         >
           {summary}
         </View>
-        {children}
+        {hasAppeared && children}
       </BottomSheetScrollView>
     </BottomSheet>
   );

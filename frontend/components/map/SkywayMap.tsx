@@ -5,9 +5,9 @@ import type { Route } from "@skyway/core/routing/plan";
 import { memo, useMemo, useRef, useState, type ReactElement } from "react";
 import { useClock } from "@/hooks/useClock";
 import { useMapStore } from "@/hooks/useMapStore";
+import { useMarks } from "@/hooks/useMarks";
 import { selectPlace, useTripStore } from "@/hooks/useTripStore";
 import { district } from "@/lib/district";
-import { placeMarks } from "@/lib/map/marks";
 import { BASE_SHAPES, closedShapes, routeShapes, selectedShapes, walkedShapes } from "@/lib/map/shapes";
 import { placeAt } from "@/lib/map/taps";
 import type { Camera, Size } from "@/lib/map/viewport";
@@ -61,18 +61,10 @@ type Props = Readonly<{ size: Size; route: Route | null; isLater: boolean }>;
 export function SkywayMap({ size, route, isLater }: Props): ReactElement {
   const canvas = useRef<CanvasHandle>(null);
   const [camera, setCamera] = useState(HOME);
-  const layers = useMapStore((state) => state.layers);
-  const top = useMapStore((state) => state.headerHeight);
-  const bottom = useMapStore((state) => state.sheetHeight);
   const main = useTripStore((state) => state.selected ?? state.ends?.destination?.place ?? null);
   const routeNodes = useSteady(route?.walk.nodes ?? []);
-  const origin = useTripStore((state) => state.ends?.origin?.node ?? null);
-  const start = routeNodes[0] ?? origin;
   const selection = useMemo(() => selectedShapes(main && isBuilding(main) ? main.id : null), [main]);
-  const marks = useMemo(
-    () => placeMarks({ viewport: { ...camera, ...size }, insets: { top, bottom }, layers, main, start, routeNodes }),
-    [camera, size, top, bottom, layers, main, start, routeNodes],
-  );
+  const marks = useMarks(camera, size, main, routeNodes);
 
   return (
     <MapCanvas

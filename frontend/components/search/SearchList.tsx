@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Place } from "@skyway/core/dataset/schema";
 import { describeDistance } from "@skyway/core/search/results";
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { memo, useCallback, useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, space, type } from "@/app/styles/theme";
@@ -13,6 +13,7 @@ import { ResultRow } from "./ResultRow";
 
 /** New results start at the top; the list's own habit is to keep the old first row in view. */
 const NO_ANCHORING = { disabled: true };
+const ONE_ROW = 100;
 
 type Props = Readonly<{
   rows: readonly SearchRow[];
@@ -21,7 +22,7 @@ type Props = Readonly<{
   onRecall(query: string): void;
 }>;
 
-export function SearchList({ rows, asked, onPick, onRecall }: Props): ReactElement {
+export const SearchList = memo(function SearchList({ rows, asked, onPick, onRecall }: Props): ReactElement {
   const list = useRef<FlashListRef<SearchRow>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
@@ -51,6 +52,7 @@ export function SearchList({ rows, asked, onPick, onRecall }: Props): ReactEleme
     <FlashList
       ref={list}
       data={rows}
+      drawDistance={ONE_ROW}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
@@ -60,7 +62,7 @@ export function SearchList({ rows, asked, onPick, onRecall }: Props): ReactEleme
       contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom + space.l }}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {
