@@ -6,7 +6,7 @@ const testMatch = ["**/__tests__/*.test.js"];
 
 const node = {
   displayName: "node",
-  roots: ["core", "curator", "backend"],
+  roots: ["core", "curator", "backend", "scripts"],
   testMatch,
   // Looking these up through Jest's sandbox would take half the time of the long sweeps.
   sandboxInjectedGlobals: ["Math", "Map", "Set", "Array", "Number", "Object"],

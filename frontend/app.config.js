@@ -14,9 +14,13 @@ module.exports = () => {
     slug: "skyway",
     version,
     orientation: "portrait",
-    userInterfaceStyle: "light",
     icon: "./assets/icon.png",
-    ios: { bundleIdentifier: appId, buildNumber, config: { usesNonExemptEncryption: false } },
+    ios: {
+      userInterfaceStyle: "light",
+      bundleIdentifier: appId,
+      buildNumber,
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: appId,
       versionCode: Number(buildNumber),

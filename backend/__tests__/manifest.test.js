@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import { readConfig } from "@skyway/backend/config";
 import { startHost } from "@skyway/backend/host";
 import { readManifest } from "@skyway/core/notice/manifest";
-import { runCli } from "@skyway/curator/cli";
+import { refusal, skyway } from "../../test_utils/command";
 import { scratchFolder } from "../../test_utils/host";
 
 const STORES = { SKYWAY_IOS_URL: "https://ios.example/app", SKYWAY_ANDROID_URL: "https://android.example/app" };
@@ -11,15 +11,7 @@ let host;
 beforeAll(async () => (host = await startHost(config, () => {})));
 afterAll(() => host.close());
 
-async function manifest(...args) {
-  const lines = [];
-  const status = await runCli(["manifest", ...args], {
-    print: (line) => lines.push(line),
-    warn: (line) => lines.push(line),
-  });
-  return [status, lines.join("\n")];
-}
-
+const manifest = (...args) => skyway(["manifest", ...args]);
 const write = (latest, bad, url = "https://host.example/update") =>
   manifest("write", "--latest", latest, "--bad", bad, "--update-url", url, "--out", config.manifestFile);
 
@@ -29,7 +21,7 @@ test.each([
   [["1.2.0", "1.10.0"], "older than"],
   [["1.2.0", "1.0.0", "http://host.example"], "not an https link"],
 ])("manifest write refuses %j", async (args, cause) => {
-  expect(await write(...args)).toEqual([2, expect.stringContaining(cause)]);
+  expect(await write(...args)).toEqual(refusal(cause));
 });
 
 test.each([
@@ -37,7 +29,10 @@ test.each([
   ["1.10.0", "silent"],
 ])("version %s gets %s", async (installed, verdict) => {
   await write("2.0.0", "1.1.0");
-  expect(await manifest("check", config.manifestFile, "--installed", installed)).toEqual([0, verdict]);
+  expect(await manifest("check", config.manifestFile, "--installed", installed)).toMatchObject({
+    status: 0,
+    out: verdict,
+  });
 });
 
 test("a manifest over 64 KB is ignored", () => {
@@ -57,4 +52,17 @@ test.each([
 ])("/update sends %s to its store", async (agent, link) => {
   const reply = await fetch(`${host.url}/update`, { headers: { "User-Agent": agent }, redirect: "manual" });
   expect(reply.headers.get("location")).toBe(link);
+});
+
+test.each([
+  [["1.0"], "1.0.0", "notice"],
+  [["1.1.0"], "1.10.0", "silent"],
+  [[12, "12", null, "soon", "1.0.x", "1.0.0"], "1.0.0", "notice"],
+  [["12"], "12.0.0", "silent"],
+])("bad versions %j give %s %s (case 24)", async (bad, installed, verdict) => {
+  writeFileSync(
+    config.manifestFile,
+    JSON.stringify({ latest: "20.0.0", bad, updateUrl: "https://host.example", extra: 1 }),
+  );
+  expect((await manifest("check", config.manifestFile, "--installed", installed)).out).toBe(verdict);
 });

@@ -2,7 +2,7 @@ import { openDistrict } from "@skyway/core/network/district";
 import { reachFrom } from "@skyway/core/routing/reach";
 import { createMatcher } from "@skyway/core/search/matcher";
 import { describeDistance, rankMatches } from "@skyway/core/search/results";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { BRIDGE, CORRIDOR, drawMap } from "../../test_utils/ascii-map";
 import { describeWithSharedData, winterTime } from "../../test_utils/data";
 import { readDataset } from "../../test_utils/datasets";

@@ -2,8 +2,13 @@ import JSON5 from "json5";
 import { z } from "zod";
 import { InputError, parseWith } from "./errors";
 import { decodeText, MEGABYTE, parseJson, readBytes } from "./files";
+import { position } from "./osm/model";
+import { tidyText } from "./text";
 
-const text = z.string().trim().min(1);
+const text = z
+  .string()
+  .overwrite((typed) => tidyText(typed) ?? "")
+  .min(1, "give some text");
 const osmId = z
   .string()
   .trim()
@@ -34,8 +39,7 @@ const rampSchema = z
       .regex(/^[a-z0-9-]+$/, "use lower-case letters, digits and hyphens"),
     name: text,
     address: text.optional(),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    ...position.shape,
     buildingId: osmId.nullish(),
     sources: z.array(text).default([]),
     hours: text.optional(),

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { mapColors } from "@/app/styles/theme";
 import { district } from "@/lib/district";
+import { createBoard } from "@/lib/map/board";
 import { drawings } from "../test_utils/maps";
 import { elementsOf, launch, plan, press, sendFix, show, wait } from "../test_utils/phone";
 
@@ -97,4 +99,21 @@ test("a position fix redraws only the dot and the walked part", async () => {
   drawings.length = 0;
   await sendFix({ ...aspen, lon: aspen.lon + 0.0001 });
   expect(drawings.sort()).toEqual(["Marker", "walked"]);
+});
+
+test("at most 150 markers are mounted, the dot among them", () => {
+  const viewport = { center: { x: 0, y: 0 }, width: 9000, height: 800, metersPerPixel: 1 };
+  const board = createBoard(viewport, { top: 0, bottom: 0 });
+  for (let x = -4000; x < 4000; x += 20) board.add({ point: { x, y: 0 }, width: 10, height: 10 });
+  expect(board.items).toHaveLength(149);
+});
+
+test("after a denial Directions never asks again, and locate does only where a one-time grant looks the same", async () => {
+  const ask = Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
+  await launch({ permission: "denied" });
+  await plan("Aspen Tower", "Cedar Court");
+  expect(ask).not.toHaveBeenCalled();
+  await press("Show my location");
+  await press("Show my location");
+  expect(ask).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });

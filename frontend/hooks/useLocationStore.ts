@@ -2,6 +2,7 @@ import type { Point } from "@skyway/core/geometry";
 import { isUsable, type Fix } from "@skyway/core/guidance/fix";
 import { entryNode, nearestNode, ORIGIN_RADIUS_M, SNAP_RADIUS_M } from "@skyway/core/network/nearest";
 import * as Location from "expo-location";
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { district } from "@/lib/district";
 import { useDeviceStore } from "./useDeviceStore";
@@ -33,18 +34,20 @@ export const useLocationStore = create<LocationState>(() => ({
 
 let hasAsked = false;
 
-async function readPermission(read: typeof Location.getForegroundPermissionsAsync): Promise<string> {
-  const status = await read().then(
-    (permission) => permission.status,
-    () => "denied",
-  );
-  useLocationStore.setState(status === "granted" ? { isAllowed: true } : { isAllowed: false, fix: null });
-  return status;
+type Permission = Readonly<{ status: string; canAskAgain?: boolean }>;
+
+async function readPermission(read: typeof Location.getForegroundPermissionsAsync): Promise<Permission> {
+  const permission = await read().catch(() => ({ status: "denied" }));
+  useLocationStore.setState(permission.status === "granted" ? { isAllowed: true } : { isAllowed: false, fix: null });
+  return permission;
 }
 
-/** For the locate and Directions buttons, which alone may raise the system's prompt, and only once. */
-export async function askForLocation(): Promise<boolean> {
-  if ((await readPermission(Location.getForegroundPermissionsAsync)) === "undetermined" && !hasAsked) {
+/** For the two buttons that may raise the system's prompt, once in a run. */
+export async function askForLocation(button: "locate" | "directions"): Promise<boolean> {
+  const { status, canAskAgain } = await readPermission(Location.getForegroundPermissionsAsync);
+  // Android reports a lapsed "Only this time" as a denial, so there the locate button may ask again.
+  const mayHaveLapsed = Platform.OS === "android" && status === "denied" && canAskAgain;
+  if (!hasAsked && (status === "undetermined" || (mayHaveLapsed && button === "locate"))) {
     hasAsked = true;
     useLocationStore.setState({ isPrompting: true });
     await readPermission(Location.requestForegroundPermissionsAsync);

@@ -78,7 +78,7 @@ export function knownOrigin(): ChosenEnd | null {
 
 export function planTripTo(place: Place): void {
   setEnds({ origin: knownOrigin(), destination: endAt(district, place) });
-  void askForLocation();
+  void askForLocation("directions");
 }
 
 /** Fills an empty origin when a position arrives, and takes "My location" away with the permission. */

@@ -17,7 +17,7 @@ export function layOutMap(width = 390, height = 760) {
 export async function launch({ permission = "denied", fetch = () => Promise.reject(new Error("No network")) } = {}) {
   jest.useFakeTimers({ now: winterTime("12:00") });
   global.fetch = fetch;
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: permission });
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: permission, canAskAgain: true });
   Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
   resetTrip();
   await render(<App />);

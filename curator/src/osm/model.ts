@@ -3,11 +3,16 @@ import { z } from "zod";
 export type Tags = Readonly<Partial<Record<string, string>>>;
 
 const NO_TAGS: Tags = {};
+const IN_DEGREES = "give degrees, such as 44.976";
 const number = z.coerce.number();
-const tags = z.record(z.string(), z.coerce.string()).default(NO_TAGS as Record<string, string>);
+const tags = z
+  .record(z.string(), z.union([z.string().trim(), z.number().transform(String)], "a tag needs a text"))
+  .default(NO_TAGS as Record<string, string>);
 const coordinate = (limit: number) =>
-  z.union([z.number(), z.string().min(1).transform(Number)]).pipe(z.number().min(-limit).max(limit));
-const position = z.object({ lat: coordinate(90), lon: coordinate(180) });
+  z
+    .union([z.number(), z.string().trim().min(1).transform(Number)], IN_DEGREES)
+    .pipe(z.number(IN_DEGREES).min(-limit).max(limit));
+export const position = z.object({ lat: coordinate(90), lon: coordinate(180) });
 
 export const elementSchema = z.discriminatedUnion("type", [
   position.extend({ type: z.literal("node"), id: number, tags }),

@@ -11,7 +11,8 @@ export type Bounds = readonly [number, number, number, number];
 function queryFor(bounds: Bounds): string {
   return `[out:json][timeout:${QUERY_SECONDS}][bbox:${bounds.join(",")}];
 (
-  way[highway];
+  wr[highway];
+  wr[indoor];
   node[highway=elevator];
   wr[building];
   nwr[~"^(amenity|shop|office|craft|healthcare|tourism|leisure|historic)$"~"."];

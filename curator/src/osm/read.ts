@@ -8,6 +8,7 @@ import { elementSchema, indexElements, type OsmData } from "./model";
 const MOST_TEXT_BYTES = 100 * MEGABYTE;
 const MOST_PBF_BYTES = 10 * MEGABYTE;
 const ELEMENT_TYPES = ["node", "way", "relation"];
+const OVERPASS_EXTRAS = ["area", "count"];
 
 const documentSchema = z.object(
   {
@@ -58,8 +59,10 @@ function parseXml(text: string, source: string): unknown {
 async function parsePbf(bytes: Buffer, source: string): Promise<unknown> {
   if (bytes.length === 0) throw new InputError(`${source} is empty`);
   try {
-    const blocks: { refs?: number[] }[][] = await new OSMTransform().end(bytes).toArray();
-    return { elements: blocks.flat().map((element) => ({ ...element, nodes: element.refs })) };
+    const blocks: { type?: string; refs?: number[] }[][] = await new OSMTransform().end(bytes).toArray();
+    // The header is the one entry with no type.
+    const elements = blocks.flat().filter(({ type }) => type);
+    return { elements: elements.map((element) => ({ ...element, nodes: element.refs })) };
   } catch {
     throw new InputError(`${source} is not a whole .osm.pbf file: it is cut short or damaged`);
   }
@@ -73,7 +76,7 @@ function parseText(text: string, source: string): unknown {
 function toOsmData(document: unknown, source: string): OsmData {
   const { remark, elements } = parseWith(documentSchema, document, source);
   if (remark) throw new InputError(`${source} is incomplete, as Overpass says in it: ${messageOf(remark)}`);
-  const mapElements = elements.filter(({ type = "" }) => ELEMENT_TYPES.includes(type));
+  const mapElements = elements.filter(({ type = "" }) => !OVERPASS_EXTRAS.includes(type));
   if (mapElements.length === 0) throw new InputError(`${source} holds no map elements`);
   return indexElements(
     mapElements.map((element) => parseWith(elementSchema, element, `${source}: ${element.type} ${element.id}`)),

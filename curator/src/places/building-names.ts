@@ -2,7 +2,8 @@ import { groupBy, minBy } from "@skyway/core/collections";
 import type { Finding } from "../findings";
 import { middleOf, type Outline } from "../osm/outlines";
 import type { Streets } from "../osm/streets";
-import { addressOf, categoryOf, isRamp, tidyText } from "./kinds";
+import { tidyText } from "../text";
+import { addressOf, categoryOf, isRamp } from "./kinds";
 import type { Tenant } from "./tenants";
 
 /** "Hotel Ivy, a Luxury Collection Hotel" is "Hotel Ivy" on the signs, and in a sentence its commas would mislead. */

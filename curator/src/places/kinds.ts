@@ -3,6 +3,7 @@ import { UNNAMED_RAMP } from "@skyway/core/dataset/labels";
 import type { Category } from "@skyway/core/dataset/schema";
 import { isBarred, isElevator } from "../network/tags";
 import type { Tags } from "../osm/model";
+import { tidyText } from "../text";
 
 const PLACE_KEYS = ["amenity", "shop", "office", "craft", "healthcare", "tourism", "leisure", "historic"];
 const NAME_KEYS = ["alt_name", "old_name", "short_name", "official_name", "loc_name", "name:en", "brand"];
@@ -40,15 +41,6 @@ export function categoryOf(tags: Tags): Category {
     LANDMARK.test(value ?? ""),
   );
   return isLandmark || (tags.historic && !tags.building) ? "landmark" : "business";
-}
-
-export function tidyText(text: string | undefined): string | undefined {
-  return (
-    text
-      ?.normalize("NFC")
-      .replace(/[\s\p{Cc}]+/gu, " ")
-      .trim() || undefined
-  );
 }
 
 /** Undefined for what nobody would look for, or may not use. */

@@ -12,7 +12,8 @@ import { toLatLon } from "../network/records";
 import { parseLevels } from "../osm/levels";
 import type { Tags } from "../osm/model";
 import { distanceToOutline, middleOf, type Outline } from "../osm/outlines";
-import { addressOf, categoryOf, keywordsOf, otherNamesOf, placeName, tidyText } from "./kinds";
+import { tidyText } from "../text";
+import { addressOf, categoryOf, keywordsOf, otherNamesOf, placeName } from "./kinds";
 import type { Tenant, Tenants } from "./tenants";
 
 /** A pin further than this from the building that it is said to reach is a slip in the curated file. */

@@ -14,7 +14,8 @@ import { IconButton } from "../IconButton";
 const QUICK_FIX_MS = 1500;
 
 async function locate(): Promise<void> {
-  if (!(await askForLocation())) return toast("info", "Location is off for this app. You can allow it in Settings.");
+  if (!(await askForLocation("locate")))
+    return toast("info", "Location is off for this app. You can allow it in Settings.");
   const { fix } = useLocationStore.getState();
   if (fix && nodeNearUser() === null) return toast("info", "You are not near the skyway");
   setTimeout(() => useLocationStore.getState().fix ?? toast("info", "Looking for your position…"), QUICK_FIX_MS);

@@ -1,25 +1,16 @@
-import { execFile } from "node:child_process";
 import { createServer } from "node:http";
 import { join } from "node:path";
-import { promisify } from "node:util";
 import serveFiles from "serve-handler";
-import { HAS_SHARED_DATA, ROOT } from "../../../test_utils/data";
+import { HAS_SHARED_DATA } from "../../../test_utils/data";
 import { buildDatasetFile, datasetFile } from "../../../test_utils/datasets";
+import { FRONTEND, runExpo } from "../../../test_utils/expo";
 
 export const HOST_NAME = "host.skyway.test";
-const FRONTEND = join(ROOT, "frontend");
 
 const SETTINGS = { sample: { SKYWAY_YANDEX_KEY: "test-key" }, minneapolis: {} };
 
 export function exportOf(district) {
   return join(FRONTEND, "dist", district);
-}
-
-/** Runs Expo's command in the app's folder, with these settings and no others. */
-export function runExpo(args, settings) {
-  const outside = Object.entries(process.env).filter(([name]) => !name.startsWith("SKYWAY_"));
-  const env = { ...Object.fromEntries(outside), EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...settings };
-  return promisify(execFile)(process.execPath, [require.resolve("expo/bin/cli"), ...args], { cwd: FRONTEND, env });
 }
 
 /** The web build of a district, as a release would have it. */
