@@ -7,6 +7,7 @@ import { GuidanceSheet } from "@/components/guidance/GuidanceSheet";
 import { Attribution } from "@/components/map/Attribution";
 import { BrowseHeader } from "@/components/map/BrowseHeader";
 import { MapControls } from "@/components/map/MapControls";
+import { MapSheet } from "@/components/map/MapSheet";
 import { SkywayMap } from "@/components/map/SkywayMap";
 import { UpdateBanner } from "@/components/notice/UpdateBanner";
 import { PlaceSheet } from "@/components/place/PlaceSheet";
@@ -73,9 +74,13 @@ export function MapScreen(): ReactElement {
           {phase === "plan" && <PlannerHeader />}
           {phase === "guide" && <GuidanceHeader />}
         </View>
-        {size && selected && <PlaceSheet key={selected.id} place={selected} mapHeight={size.height} />}
-        {size && mode === "plan" && <PlannerSheet {...planning} mapHeight={size.height} />}
-        {size && mode === "guide" && planning.route && <GuidanceSheet route={planning.route} mapHeight={size.height} />}
+        {size && mode !== "browse" && (
+          <MapSheet mapHeight={size.height} subject={selected?.id ?? mode}>
+            {selected && <PlaceSheet key={selected.id} place={selected} />}
+            {mode === "plan" && <PlannerSheet {...planning} />}
+            {mode === "guide" && planning.route && <GuidanceSheet route={planning.route} />}
+          </MapSheet>
+        )}
       </View>
       <Attribution bottomInset={phase === "browse" ? 0 : insets.bottom} />
     </View>

@@ -18,9 +18,9 @@ function renderToast({ text1, type: kind }: Readonly<{ text1: string; type: keyo
 
 const CONFIG = { success: renderToast, error: renderToast, info: renderToast };
 
-/** Rides above the map's sheet, and lets taps through: as a modal, a toast would block them for as long as it shows. */
+/** Rides above the map's resting sheet, and lets taps through: as a modal, a toast would block them for as long as it shows. */
 export function ToastHost(): ReactElement {
-  const sheetHeight = useMapStore((state) => (state.isFocused ? state.sheetHeight : 0));
+  const sheetHeight = useMapStore((state) => (state.isFocused && !state.isSheetRaised ? state.sheetHeight : 0));
   const bottomOffset = useSafeAreaInsets().bottom + sheetHeight + ABOVE_TAB_BAR;
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>

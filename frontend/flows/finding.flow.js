@@ -77,3 +77,12 @@ test("the place sheet gives today's hours and the skyway's, and follows the cloc
   await page.clock.fastForward("30:00");
   await expect(app.sheet).toContainText("Building hoursClosed · opens Thursday at 6:00 AM");
 });
+
+test("a raised sheet comes back to rest for the next thing it shows", async ({ app }) => {
+  await app.open();
+  await app.plan("Aspen Tower", "Cedar Court");
+  await app.raiseSheet();
+  await app.button("Start").click();
+  await expect(app.button("Show more")).toBeVisible();
+  await expect.poll(async () => (await app.sheet.boundingBox()).y).toBeGreaterThan(700);
+});

@@ -7,6 +7,7 @@ type MapState = Readonly<{
   /** The heights of what floats over the top and the foot of the map. */
   headerHeight: number;
   sheetHeight: number;
+  isSheetRaised: boolean;
   /** Panning pauses the camera until there is something new to show, or the user asks it back. */
   isPanned: boolean;
   /** Counts taps on the locate button. */
@@ -18,6 +19,7 @@ export const useMapStore = create<MapState>(() => ({
   layers: ["parking"],
   headerHeight: 0,
   sheetHeight: 0,
+  isSheetRaised: false,
   isPanned: false,
   locateCount: 0,
 }));

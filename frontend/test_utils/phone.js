@@ -33,7 +33,7 @@ export function sendFix({ lat, lon }, accuracy = 5) {
   return act(async () => Location.watchPositionAsync.mock.lastCall[1]({ coords }));
 }
 
-export async function pick(name) {
+async function pick(name) {
   await fireEvent.changeText(screen.getByRole("searchbox"), name);
   await fireEvent.press(screen.getAllByTestId("result")[0]);
   await wait(1000);

@@ -8,7 +8,7 @@ import { useShallow } from "zustand/shallow";
 import { resetTrip, useTripStore } from "@/hooks/useTripStore";
 import { district } from "@/lib/district";
 import { Button } from "../Button";
-import { MapSheet } from "../map/MapSheet";
+import { SheetBody } from "../map/SheetBody";
 import { SheetHeading } from "../map/SheetHeading";
 import { MessageBar } from "../MessageBar";
 import { AlongTheWayButton } from "../route/AlongTheWayButton";
@@ -33,7 +33,7 @@ function Progress(): ReactElement {
   );
 }
 
-export function GuidanceSheet({ route, mapHeight }: Readonly<{ route: Route; mapHeight: number }>): ReactElement {
+export function GuidanceSheet({ route }: Readonly<{ route: Route }>): ReactElement {
   const shownStep = useTripStore((state) => state.guidance?.shownStep ?? 0);
   const pressing = routeMessages(district, route).filter(({ tone }) => tone !== "note");
   const summary = (
@@ -45,8 +45,8 @@ export function GuidanceSheet({ route, mapHeight }: Readonly<{ route: Route; map
     </>
   );
   return (
-    <MapSheet mapHeight={mapHeight} summary={summary} glimpse={0}>
+    <SheetBody summary={summary} glimpse={0}>
       <StepList steps={route.steps.slice(shownStep)} />
-    </MapSheet>
+    </SheetBody>
   );
 }

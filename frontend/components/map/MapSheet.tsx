@@ -1,7 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import {
   useCallback,
-  useDeferredValue,
+  useEffectEvent,
   useEffect,
   useMemo,
   useRef,
@@ -13,32 +13,35 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space, TOUCH_SIZE } from "@/app/styles/theme";
 import { useMapStore } from "@/hooks/useMapStore";
 import { Touchable } from "../Touchable";
+import { RestingHeightContext } from "./SheetBody";
 
 const HANDLE_HEIGHT = 24;
-/** Enough of what lies below to show that there is more. */
-const GLIMPSE = 34;
 const LOWEST = 120;
 /** At rest a sheet leaves at least this share of the room to the map. */
 const MAP_SHARE = 0.35;
 
-type Props = Readonly<{ mapHeight: number; summary: ReactNode; glimpse?: number; children?: ReactNode }>;
+/** `subject` names what the children are about: the sheet comes back to rest when it changes. */
+type Props = Readonly<{ mapHeight: number; subject: string; children: ReactNode }>;
 
-/** Rests just high enough to show its summary, and pulls up to the header for the rest. */
-export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Props): ReactElement {
+/** The one sheet over the map. It rests just high enough to show a summary, and pulls up to the header for the rest. */
+export function MapSheet({ mapHeight, subject, children }: Props): ReactElement {
   const sheet = useRef<BottomSheet>(null);
-  const [summaryHeight, setSummaryHeight] = useState(LOWEST);
-  const [isRaised, setIsRaised] = useState(false);
-  // A long list of steps is mostly out of sight, and need not hold up the summary.
-  const hasAppeared = useDeferredValue(true, false);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const [bodyHeight, setBodyHeight] = useState(LOWEST);
+  const isRaised = useMapStore((state) => state.isSheetRaised);
   const room = Math.max(LOWEST + 1, mapHeight - useMapStore((state) => state.headerHeight) - space.s);
-  const wanted = HANDLE_HEIGHT + summaryHeight + (children ? glimpse : 0);
-  const resting = Math.round(Math.min(wanted, Math.max(LOWEST, room * (1 - MAP_SHARE))));
+  const resting = Math.round(Math.min(HANDLE_HEIGHT + bodyHeight, Math.max(LOWEST, room * (1 - MAP_SHARE))));
   const snapPoints = useMemo(() => [resting, room], [resting, room]);
 
-  useEffect(() => {
-    useMapStore.setState({ sheetHeight: resting });
-    return () => useMapStore.setState({ sheetHeight: 0 });
-  }, [resting]);
+  useEffect(() => useMapStore.setState({ sheetHeight: resting }), [resting]);
+  useEffect(() => () => useMapStore.setState({ sheetHeight: 0, isSheetRaised: false }), []);
+
+  const lower = useEffectEvent(() => {
+    if (!isRaised) return;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    sheet.current?.snapToIndex(0);
+  });
+  useEffect(() => lower(), [subject]);
 
   const renderHandle = useCallback(
     () => (
@@ -59,20 +62,14 @@ export function MapSheet({ mapHeight, summary, glimpse = GLIMPSE, children }: Pr
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
-      onChange={(index) => setIsRaised(index > 0)}
+      onChange={(index) => useMapStore.setState({ isSheetRaised: index > 0 })}
       handleComponent={renderHandle}
       backgroundStyle={styles.background}
       // As one accessible element, the sheet would hide all its buttons from a screen reader.
       accessible={false}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content} testID="sheet">
-        <View
-          style={styles.summary}
-          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSummaryHeight(layout.height)}
-        >
-          {summary}
-        </View>
-        {hasAppeared && children}
+      <BottomSheetScrollView ref={scroller} contentContainerStyle={styles.content} testID="sheet">
+        <RestingHeightContext value={setBodyHeight}>{children}</RestingHeightContext>
       </BottomSheetScrollView>
     </BottomSheet>
   );
@@ -83,5 +80,4 @@ const styles = StyleSheet.create({
   handle: { alignSelf: "center", alignItems: "center", width: 96, marginVertical: (HANDLE_HEIGHT - TOUCH_SIZE) / 2 },
   grabBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.fieldBorder },
   content: { paddingHorizontal: space.l, paddingBottom: space.l },
-  summary: { gap: space.s, paddingBottom: space.m },
 });

@@ -15,15 +15,15 @@ import { district } from "@/lib/district";
 import { describePlace } from "@/lib/places";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
-import { MapSheet } from "../map/MapSheet";
+import { SheetBody } from "../map/SheetBody";
 import { SheetHeading } from "../map/SheetHeading";
 import { MessageBar } from "../MessageBar";
 import { HoursPanel } from "./HoursPanel";
 import { StatusBadge } from "./StatusBadge";
 
-type Props = Readonly<{ place: Place; mapHeight: number }>;
+type Props = Readonly<{ place: Place }>;
 
-export function PlaceSheet({ place, mapHeight }: Props): ReactElement {
+export function PlaceSheet({ place }: Props): ReactElement {
   const navigation = useNavigation();
   const { reach, originName } = useReach();
   const isSaved = useSavedPlaces((state) => state.value.some(({ placeId }) => placeId === place.id));
@@ -58,7 +58,7 @@ export function PlaceSheet({ place, mapHeight }: Props): ReactElement {
   );
 
   return (
-    <MapSheet mapHeight={mapHeight} summary={summary}>
+    <SheetBody summary={summary}>
       <View style={styles.details}>
         <HoursPanel title={isBuilding(place) ? "Building hours" : "Hours"} schedule={hours} />
         <HoursPanel title={`Skyway hours in ${building}`} schedule={district.skywayHoursOf(place)} />
@@ -70,7 +70,7 @@ export function PlaceSheet({ place, mapHeight }: Props): ReactElement {
         )}
         <Button label="Report a problem" icon="report" look="link" onPress={report} />
       </View>
-    </MapSheet>
+    </SheetBody>
   );
 }
 

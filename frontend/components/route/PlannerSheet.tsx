@@ -15,7 +15,7 @@ import { keepUnits } from "@/lib/typography";
 import { Button } from "../Button";
 import { Chip } from "../Chip";
 import { IconButton } from "../IconButton";
-import { MapSheet } from "../map/MapSheet";
+import { SheetBody } from "../map/SheetBody";
 import { SheetHeading } from "../map/SheetHeading";
 import { MessageBar } from "../MessageBar";
 import { AlongTheWayButton } from "./AlongTheWayButton";
@@ -106,7 +106,7 @@ function Refusal({
   );
 }
 
-export function PlannerSheet({ plan, route, mapHeight }: Planning & Readonly<{ mapHeight: number }>): ReactElement {
+export function PlannerSheet({ plan, route }: Planning): ReactElement {
   const summary = !plan ? (
     <MissingEnd />
   ) : plan.status === "ok" ? (
@@ -115,7 +115,7 @@ export function PlannerSheet({ plan, route, mapHeight }: Planning & Readonly<{ m
     <Refusal plan={plan} later={route} />
   );
   return (
-    <MapSheet mapHeight={mapHeight} summary={summary}>
+    <SheetBody summary={summary}>
       {route && (
         <View style={styles.steps}>
           {plan?.status === "closed" && (
@@ -127,7 +127,7 @@ export function PlannerSheet({ plan, route, mapHeight }: Planning & Readonly<{ m
           <StepList steps={route.steps} />
         </View>
       )}
-    </MapSheet>
+    </SheetBody>
   );
 }
 

@@ -4,7 +4,7 @@ import { space } from "@/app/styles/theme";
 import { groundBox, LOCATE_SIZE, type Insets, type Size, type Viewport } from "./viewport";
 
 /** The phone's map slows down with more. One is kept for the dot. */
-export const MOST_MARKERS = 150;
+const MOST_MARKERS = 150;
 export const GAP_PIXELS = 4;
 
 type Piece = Size & Readonly<{ point: Point }>;
