@@ -53,7 +53,7 @@ function* guide(district, route, trueWalk, random) {
   }
 }
 
-export function randomRoute(district, random, at, origin) {
+function randomRoute(district, random, at, origin) {
   const buildings = district.dataset.places.filter(isBuilding);
   for (;;) {
     const [from, to] = [origin ?? random.pick(buildings), random.pick(buildings)].map((place) =>
@@ -65,7 +65,7 @@ export function randomRoute(district, random, at, origin) {
 }
 
 /** Walks a route faithfully. `shortBy` is how far from the end the walker really was on being told they had arrived. */
-export function walkFaithfully(district, route, random) {
+function walkFaithfully(district, route, random) {
   let recalculated = false;
   for (const { meters, guidance } of guide(district, route, route.walk, random)) {
     recalculated ||= guidance.route !== route;
@@ -82,7 +82,7 @@ function isOffRoute({ points }, { arcs, nodes }, point) {
  * Follows `route` and then another one, over a bridge that is not on the way. Gives the seconds from being 40 m off
  * to being rerouted, or null if this walker does not cross such a bridge and keep going for another 30 s.
  */
-export function takeWrongBridge(district, route, random) {
+function takeWrongBridge(district, route, random) {
   const { walk } = randomRoute(district, random, route.departure, route.trip.from.place);
   const fork = walk.arcs.findIndex((arc, index) => arc !== route.walk.arcs[index]);
   if (fork < 0 || fork >= route.walk.arcs.length) return null;

@@ -116,6 +116,10 @@ describeWithSharedData("in Minneapolis", () => {
     expect(lost).toEqual([]);
   });
 
+  test("a name without the city's is a whole name", () => {
+    expect(find("convention center")[0].name).toBe("Minneapolis Convention Center");
+  });
+
   test("every ramp is listed under a name of its own, the three hand-added ones among them", () => {
     const ramps = find("parking").filter(({ category }) => category === "parking");
     expect(new Set(ramps.map(({ name }) => name)).size).toBe(ramps.length);

@@ -7,7 +7,7 @@ export type Source = Readonly<{ description: string; osm: string; curated?: stri
 export type SourceFiles = Readonly<{ snapshot: string; cache: string }>;
 
 /** Relative to the checkout. */
-export const SOURCE_FILES: SourceFiles = {
+const SOURCE_FILES: SourceFiles = {
   snapshot: "../shared/data/minneapolis.osm.json",
   cache: ".cache/minneapolis.osm.json",
 };

@@ -4,7 +4,7 @@ import type { Walk } from "../routing/walk";
 import { turnAt, type Turn } from "./turns";
 
 /** Level walking shorter than this is part of the step beside it. */
-export const SHORTEST_STEP_M = 6;
+const SHORTEST_STEP_M = 6;
 
 /** The stretch of a walk that one step covers, from node index `first` to `last`. */
 export type Leg = {

@@ -7,7 +7,7 @@ import { measureWalk } from "../routing/walk";
 import { doubtOf } from "./fix";
 
 export const OFF_ROUTE_M = 40;
-export const OFF_ROUTE_MS = 10_000;
+const OFF_ROUTE_MS = 10_000;
 /** A fix vaguer than this cannot tell one corridor from the next. */
 const VAGUE_M = 50;
 const FEWEST_FIXES = 2;

@@ -5,7 +5,7 @@ import { flagsVersion, readManifest, type Manifest } from "./manifest";
 import { LAST_CHECK, LAST_MANIFEST, NOTICE_STATE, type NoticeState } from "./records";
 import { compareReleases, isSameRelease, isVersion } from "./versions";
 
-export const MANIFEST_TIMEOUT_MS = 5000;
+const MANIFEST_TIMEOUT_MS = 5000;
 
 export type NoticeView = Readonly<{
   /** Set while the banner is to be on screen. */

@@ -6,7 +6,7 @@ export const LONGEST_MESSAGE = 2000;
 const LONGEST_EMAIL = 254;
 
 /** The body of `POST /feedback`. The form and the host both check against it. */
-export const reportSchema = z.object({
+const reportSchema = z.object({
   email: z
     .string("Email required")
     .trim()

@@ -8,7 +8,7 @@ import { EVERYDAY_WORDS, OTHER_SPELLINGS } from "./vocabulary";
 export const LONGEST_QUERY = 100;
 
 /** How well a place answers a query; lower is better. */
-export const Fit = { wholeName: 0, startOfName: 1, inName: 2, byKind: 3, withBuilding: 4 } as const;
+const Fit = { wholeName: 0, startOfName: 1, inName: 2, byKind: 3, withBuilding: 4 } as const;
 export type Match = Readonly<{ place: Place; fit: number; byName: boolean }>;
 export type Matcher = (query: string, category?: Category | null) => Match[];
 
@@ -49,7 +49,9 @@ function buildEntries(district: District): Entry[] {
     const names = join(allNames);
     const kind = getOrCreate(kinds, place.category, () => join(EVERYDAY_WORDS[place.category]));
     const own = names + kind + join(place.keywords ?? []);
-    const wholeNames = allNames.reduce((text, name) => text + read(name).whole, "");
+    // Nobody in Minneapolis says "Minneapolis Convention Center".
+    const localName = place.name.replace(district.dataset.meta.name, "");
+    const wholeNames = [...allNames, localName].reduce((text, name) => text + read(name).whole, "");
     return { place, wholeNames, names, own, all: own + read(district.buildingName(place.buildingId)).terms };
   });
 }

@@ -3,7 +3,7 @@ import type { Place } from "../dataset/schema";
 import type { RecordKind } from "./records";
 
 export const LONGEST_LABEL = 60;
-export const MOST_SAVED_PLACES = 200;
+const MOST_SAVED_PLACES = 200;
 
 /** A rule that the user has run into; its message is for them. */
 export class LimitError extends Error {}

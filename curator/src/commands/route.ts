@@ -56,7 +56,7 @@ function describeRoute(district: District, route: Route): object {
   };
 }
 
-export function toAnswer(district: District, plan: Plan): object {
+function toAnswer(district: District, plan: Plan): object {
   const empty = {
     status: plan.status,
     meters: null,

@@ -12,6 +12,7 @@ export function listHolidays(region: Region, firstYear: number, lastYear: number
     region.country === "us" && weekdayOf(day) === FRIDAY && dayToIso(day).endsWith("12-31");
   try {
     const holidays = parseHours("PH 11:00-13:00", region);
+    // Day by day, as the package loops without end when asked for these as intervals.
     const days = daysFrom(firstDayOf(firstYear), firstDayOf(lastYear + 1));
     return days.filter((day) => holidays.getState(localDate(day, NOON)) || isObservedNewYear(day));
   } catch (error) {

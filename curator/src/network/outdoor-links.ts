@@ -3,7 +3,7 @@ import FlatQueue from "flatqueue";
 import type { Finding } from "../findings";
 import { endsOf, junctionsOf, metersOf, otherEnd, type Junctions, type Link, type Vertex } from "./model";
 
-export const LONGEST_OUTDOOR_LINK_M = 100;
+const LONGEST_OUTDOOR_LINK_M = 100;
 
 type Crossing = Readonly<{ from: number; to: number; links: Link[] }>;
 
