@@ -85,7 +85,8 @@ function isOffRoute({ points }, { arcs, nodes }, point) {
 function takeWrongBridge(district, route, random) {
   const { walk } = randomRoute(district, random, route.departure, route.trip.from.place);
   const fork = walk.arcs.findIndex((arc, index) => arc !== route.walk.arcs[index]);
-  if (fork < 0 || fork >= route.walk.arcs.length) return null;
+  // Someone who turns off within 15 m of the end has arrived, and is only walking on.
+  if (fork < 0 || route.walk.totalMeters - walk.meters[fork] <= 15) return null;
   const nextBuilding = walk.edges.slice(fork).find((edge) => edge.buildingId !== walk.edges[fork].buildingId);
   if (walk.edges[fork].kind !== "bridge" && nextBuilding?.kind !== "bridge") return null;
 
