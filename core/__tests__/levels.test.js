@@ -150,3 +150,28 @@ describe("a hall mapped as an area", () => {
     (tags) => expect(hall(tags).plan("a", "d").status).toBe("no-route"),
   );
 });
+
+describe("two halls that touch", () => {
+  const AREA = { indoor: "corridor", level: "1" };
+  const ONE_BUILDING = { AB: { name: "Aspen" } };
+  const TWO_BUILDINGS = { A5: { name: "Aspen" }, "2B": { name: "Birch" } };
+  const halls = (buildings, nodes, wall) =>
+    drawMap(
+      `
+      A      x
+         1---|-2-----3
+       a-b   | m     c-d
+         6---|-5-----4
+             y           B
+      `,
+      { buildings, nodes, ways: { ab: on("1"), cd: on("1"), "12m56b1": AREA, "23c45m2": AREA, xy: wall } },
+    );
+
+  test.each([
+    ["in one building", "ok", ONE_BUILDING],
+    ["across the wall between two buildings", "no-route", TWO_BUILDINGS],
+    ["at a door between two buildings", "ok", TWO_BUILDINGS, { m: { door: "yes" } }],
+    ["behind a mapped wall", "no-route", ONE_BUILDING, {}, { indoor: "wall", level: "1" }],
+    ["under a wall on another level", "ok", ONE_BUILDING, {}, { indoor: "wall", level: "2" }],
+  ])("%s: %s", (_, status, ...map) => expect(halls(...map).plan("a", "d").status).toBe(status));
+});

@@ -2,7 +2,7 @@ import { groupBy, unique } from "@skyway/core/collections";
 import { ringsContain, type Point } from "@skyway/core/geometry";
 import { parseLevels } from "../osm/levels";
 import type { OsmData, OsmWay, Tags } from "../osm/model";
-import type { Outline } from "../osm/outlines";
+import { middleOf, type Outline, type OutlineIndex } from "../osm/outlines";
 import { indexByBox } from "../spatial";
 import { isElevator, kindOf } from "./tags";
 
@@ -22,6 +22,7 @@ export function createDoorFinder(
   osm: OsmData,
   floors: readonly Outline[],
   walkways: readonly OsmWay[],
+  roofs: OutlineIndex,
   pointOf: (node: number) => Point,
 ): (floor: Outline) => number[] {
   const waysAt = groupBy(
@@ -41,6 +42,14 @@ export function createDoorFinder(
   ].filter(({ node }) => osm.nodes.has(node));
   const standingNear = indexByBox(standing, ({ node }) => [pointOf(node)]);
 
+  const buildingOf = new Map(floors.map((floor) => [floor, roofs.at(middleOf(floor))]));
+
+  /** Halls that touch are open to each other, but above ground two buildings have a wall between them. */
+  function opensOnto(floor: Outline, other: Outline, { door, entrance }: Tags): boolean {
+    const isWalled = buildingOf.get(floor) !== buildingOf.get(other) && (levelOf(floor) ?? 0) >= 0;
+    return other !== floor && levelOf(other) === levelOf(floor) && (!isWalled || Boolean(door ?? entrance));
+  }
+
   return (floor) => {
     const level = levelOf(floor);
     const edge = new Set(floor.ringNodes.flat());
@@ -58,11 +67,9 @@ export function createDoorFinder(
 
     function isDoor(node: number): boolean {
       const ways = (waysAt.get(node) ?? []).map(({ way }) => way);
-      const opensOnto = floorsAt.get(node)!.some(({ floor: other }) => other !== floor && levelOf(other) === level);
-      return (
-        !ways.some((way) => leadsAway(way, node)) &&
-        (ways.some(joins) || opensOnto || isElevator(osm.nodes.get(node)!.tags))
-      );
+      const { tags } = osm.nodes.get(node)!;
+      if (ways.some((way) => leadsAway(way, node))) return false;
+      return ways.some(joins) || isElevator(tags) || floorsAt.get(node)!.some((at) => opensOnto(floor, at.floor, tags));
     }
 
     const inside = standingNear(floor.walls.map((wall) => wall.a)).filter(

@@ -1,8 +1,10 @@
 import { unique } from "@skyway/core/collections";
 import type { Plane, Point } from "@skyway/core/geometry";
 import type { Finding } from "../findings";
+import { parseLevels } from "../osm/levels";
 import type { OsmData, OsmWay, Tags } from "../osm/model";
 import { findOutlines, middleOf, type Outline, type OutlineIndex } from "../osm/outlines";
+import { indexByBox, segmentsOf, type Segment } from "../spatial";
 import { createDoorFinder } from "./floor-doors";
 import { joinInSight, jutsIn } from "./sight-lines";
 import { isBarred, isOpenFloor, shelterOf } from "./tags";
@@ -18,6 +20,19 @@ function innerCorners({ ringNodes, outerCount }: Outline, pointOf: (node: number
     const juts = jutsIn(ring.map(pointOf), index >= outerCount);
     return ring.filter((_, corner) => juts[corner]);
   });
+}
+
+/** Walls and rooms that stand on a floor without being cut out of its outline. */
+function createPartitionFinder(osm: OsmData, pointOf: (node: number) => Point): (floor: Outline) => Segment[] {
+  const partitions = [...osm.ways.values()]
+    .filter(({ tags }) => /^(wall|room)$/.test(tags.indoor ?? "") && !tags.highway)
+    .flatMap(({ nodes, tags }) => {
+      const points = nodes.filter((node) => osm.nodes.has(node)).map(pointOf);
+      return segmentsOf(points).map((segment) => ({ ...segment, levels: parseLevels(tags.level) }));
+    });
+  const near = indexByBox(partitions, ({ a, b }) => [a, b]);
+  return ({ walls, tags }) =>
+    near(walls.map(({ a }) => a)).filter(({ levels }) => levels.includes(parseLevels(tags.level)[0]));
 }
 
 function tagsAcross(floor: Outline, roofs: OutlineIndex): Tags {
@@ -37,7 +52,8 @@ export function crossOpenFloors(
   const floors = findOutlines(osm, plane, isOpenFloor, findings);
   const pointOf = (node: number): Point => plane.toPoint(osm.nodes.get(node)!);
   const isPassable = (node: number): boolean => !isBarred(osm.nodes.get(node)!.tags);
-  const findDoors = createDoorFinder(osm, floors, walkways, pointOf);
+  const findDoors = createDoorFinder(osm, floors, walkways, roofs, pointOf);
+  const partitionsOf = createPartitionFinder(osm, pointOf);
 
   return floors.flatMap((floor) => {
     const doors = findDoors(floor).filter(isPassable);
@@ -47,7 +63,7 @@ export function crossOpenFloors(
       return [];
     }
     const tags = tagsAcross(floor, roofs);
-    const pairs = joinInSight(floor, nodes.map(pointOf), doors.length);
+    const pairs = joinInSight(floor, partitionsOf(floor), nodes.map(pointOf), doors.length);
     return pairs.map(([a, b]) => ({ osmId: floor.id, tags, nodes: [nodes[a], nodes[b]] }));
   });
 }

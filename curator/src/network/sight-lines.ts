@@ -1,7 +1,7 @@
 import { distance, interpolate, type Point } from "@skyway/core/geometry";
 import FlatQueue from "flatqueue";
 import { distanceToOutline, type Outline } from "../osm/outlines";
-import { crossingShare, indexByBox } from "../spatial";
+import { crossingShare, indexByBox, type Segment } from "../spatial";
 
 /** A line is added only where the walk would otherwise be longer than the shortest by this share and these metres. */
 const DETOUR = { share: 1.15, meters: 5 };
@@ -22,8 +22,8 @@ export function jutsIn(ring: readonly Point[], isHole: boolean): boolean[] {
   });
 }
 
-function findSightLines(floor: Outline, points: readonly Point[]): number[][] {
-  const wallsNear = indexByBox(floor.walls, ({ a, b }) => [a, b]);
+function findSightLines(floor: Outline, partitions: readonly Segment[], points: readonly Point[]): number[][] {
+  const wallsNear = indexByBox([...floor.walls, ...partitions], ({ a, b }) => [a, b]);
   const inSight = points.map((): number[] => []);
   points.forEach((a, from) => {
     points.slice(0, from).forEach((b, to) => {
@@ -55,9 +55,14 @@ function shortestFrom(start: number, neighbours: readonly number[][], points: re
 }
 
 /** Few lines, all inside `floor`, on which the walk between any two of the first `doorCount` points is near the shortest. */
-export function joinInSight(floor: Outline, points: readonly Point[], doorCount: number): Pair[] {
+export function joinInSight(
+  floor: Outline,
+  partitions: readonly Segment[],
+  points: readonly Point[],
+  doorCount: number,
+): Pair[] {
   if (doorCount < 2) return [];
-  const inSight = findSightLines(floor, points);
+  const inSight = findSightLines(floor, partitions, points);
   const best = points.slice(0, doorCount).map((_, door) => shortestFrom(door, inSight, points));
   const walks = best
     .flatMap(({ meters }, from) => meters.slice(0, from).map((length, to) => ({ from, to, length })))
