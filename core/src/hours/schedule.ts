@@ -25,6 +25,7 @@ const MARGIN_DAYS = 2;
 function createSchedule(calendar: Calendar, layers: readonly (readonly OpeningRule[])[]): Schedule {
   const readers = layers.map(createDayReader);
   const flipsByWeek = new Map<number, number[]>();
+  const stretch = { from: 0, to: 0, openUntil: 0 };
   const neverOpens = layers[0]?.every((rule) => rule.closed) && layers[0].some((rule) => !rule.dates && !rule.holiday);
 
   function spansOn(day: Day): readonly Span[] | null {
@@ -57,9 +58,14 @@ function createSchedule(calendar: Calendar, layers: readonly (readonly OpeningRu
   return {
     spansOn,
     openUntil(at) {
-      const flips = flipsOf(Math.floor(at / millisecondsInWeek));
+      // A search asks about one stretch again and again.
+      if (at >= stretch.from && at < stretch.to) return stretch.openUntil;
+      const week = Math.floor(at / millisecondsInWeek);
+      const flips = flipsOf(week);
       const passed = countUpTo(flips, at);
-      return passed % 2 === 1 ? flips[passed] : -Infinity;
+      stretch.from = at;
+      stretch.to = Math.min(flips[passed] ?? Infinity, (week + 1) * millisecondsInWeek);
+      return (stretch.openUntil = passed % 2 === 1 ? flips[passed] : -Infinity);
     },
     nextOpening(at) {
       if (neverOpens) return Infinity;

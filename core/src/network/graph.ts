@@ -23,7 +23,7 @@ export type Graph = Readonly<{
   gates: readonly Gate[];
   edgeAccess: readonly Access[];
   /** What must be open for a trip to start or end at a node. */
-  endAccess(node: number): Access;
+  endAccess: readonly Access[];
 }>;
 
 export function arcsFrom(graph: Pick<Graph, "firstOut" | "outArcs">, node: number): number[] {
@@ -62,7 +62,7 @@ export function buildGraph({ nodes, edges }: Pick<Dataset, "nodes" | "edges">, g
     else arcOnward[arc] = degree === 1 ? AT_DEAD_END : AT_JUNCTION;
   }
 
-  function endAccess(node: number): Access {
+  function findEndAccess(node: number): Access {
     const { buildingId } = nodes[node];
     if (buildingId === null) return FREE_ACCESS;
     // A walkway with its own hours overrides its building's, and the search checks that walkway itself.
@@ -73,6 +73,7 @@ export function buildGraph({ nodes, edges }: Pick<Dataset, "nodes" | "edges">, g
     return gateIndex.ofBuilding(buildingId);
   }
 
+  const endAccess = nodes.map((_, node) => findEndAccess(node));
   const { gates } = gateIndex;
   const nodeCount = nodes.length;
   return { nodeCount, nodeIndex, firstOut, outArcs, arcHead, arcMs, arcGate, arcOnward, gates, edgeAccess, endAccess };

@@ -28,7 +28,10 @@ export function passageAt(departure: number, avoidStairs: boolean): Required<Pas
       const at = departure + afterMs;
       const { schedules } = gate;
       let until = Infinity;
-      for (let index = 0; index < schedules.length; index++) until = Math.min(until, schedules[index].openUntil(at));
+      for (let index = 0; index < schedules.length; index++) {
+        const closesAt = schedules[index].openUntil(at);
+        if (closesAt < until) until = closesAt;
+      }
       return until - at;
     },
   };
@@ -36,8 +39,8 @@ export function passageAt(departure: number, avoidStairs: boolean): Required<Pas
 
 /** Whether a trip may start or end at a node, `afterMs` into it. Arriving just as it closes counts. */
 export function admitsEnd(graph: Graph, passage: Passage, node: number, afterMs: number): boolean {
-  const gate = graph.gates[graph.endAccess(node).gate];
-  if (passage.clearFor(gate, Math.max(0, afterMs - 1)) >= 0) return true;
+  const gate = graph.gates[graph.endAccess[node].gate];
+  if (passage.clearFor(gate, afterMs > 0 ? afterMs - 1 : 0) >= 0) return true;
   passage.refused?.add(gate);
   return false;
 }

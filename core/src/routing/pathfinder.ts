@@ -29,7 +29,8 @@ export function createPathfinder(graph: Graph): Pathfinder {
 
   function admits(passage: Passage, gate: number, enterMs: number, leaveMs: number): boolean {
     if (clearUntil[gate] === NOT_ASKED) {
-      clearUntil[gate] = Math.max(-1, Math.min(UNREACHED, passage.clearFor(gates[gate], 0)));
+      const ms = passage.clearFor(gates[gate], 0);
+      clearUntil[gate] = ms < 0 ? -1 : ms < UNREACHED ? ms : UNREACHED;
     }
     if (leaveMs <= clearUntil[gate] || passage.clearFor(gates[gate], enterMs) >= leaveMs - enterMs) return true;
     passage.refused?.add(gates[gate]);

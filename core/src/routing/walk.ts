@@ -56,14 +56,14 @@ export function doorUses({ graph }: District, walk: Walk, first: number = 0): Do
     }
   };
   const last = walk.arcs.length;
-  if (first === 0) note(graph.endAccess(walk.nodes[0]).doors, 0, 0);
+  if (first === 0) note(graph.endAccess[walk.nodes[0]].doors, 0, 0);
   for (let start = first, end = first + 1; start < last; end++) {
     const access = graph.edgeAccess[walk.arcs[start] >> 1];
     if (end < last && graph.edgeAccess[walk.arcs[end] >> 1] === access) continue;
     note(access.doors, walk.ms[start], walk.ms[end]);
     start = end;
   }
-  note(graph.endAccess(walk.nodes[last]).doors, Math.max(0, walk.totalMs - 1), walk.totalMs);
+  note(graph.endAccess[walk.nodes[last]].doors, Math.max(0, walk.totalMs - 1), walk.totalMs);
   return uses;
 }
 
