@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space, TOUCH_SIZE } from "@/app/styles/theme";
 import { useMapStore } from "@/hooks/useMapStore";
 import { Touchable } from "../Touchable";
@@ -19,6 +19,8 @@ const HANDLE_HEIGHT = 24;
 const LOWEST = 120;
 /** At rest a sheet leaves at least this share of the room to the map. */
 const MAP_SHARE = 0.35;
+/** A browser scrolls even a box with hidden overflow to reach a focused control, which would leave the sheet adrift. */
+const UNSCROLLABLE = Platform.select<object>({ web: { overflowX: "clip", overflowY: "clip" } });
 
 /** `subject` names what the children are about: the sheet comes back to rest when it changes. */
 type Props = Readonly<{ mapHeight: number; subject: string; children: ReactNode }>;
@@ -64,6 +66,7 @@ export function MapSheet({ mapHeight, subject, children }: Props): ReactElement 
       animateOnMount={false}
       onChange={(index) => useMapStore.setState({ isSheetRaised: index > 0 })}
       handleComponent={renderHandle}
+      containerStyle={UNSCROLLABLE}
       backgroundStyle={styles.background}
       // As one accessible element, the sheet would hide all its buttons from a screen reader.
       accessible={false}
