@@ -19,9 +19,12 @@ export function readDataset(name) {
   return JSON.parse(readFileSync(datasetFile(name), "utf8"));
 }
 
-export function buildDatasetFile(name, options = BUILD_OPTIONS[name]) {
-  const args = ["scripts/skyway.mjs", "build", ...options, "--out", datasetFile(name), "--accept-loss"];
-  return promisify(execFile)(process.execPath, args, { cwd: ROOT });
+export function buildArguments(name, options = BUILD_OPTIONS[name]) {
+  return ["build", ...options, "--out", datasetFile(name), "--accept-loss"];
+}
+
+export function buildDatasetFile(name) {
+  return promisify(execFile)(process.execPath, ["scripts/skyway.mjs", ...buildArguments(name)], { cwd: ROOT });
 }
 
 /** Builds each district once, with the real command, for all the tests that read it. */

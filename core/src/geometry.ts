@@ -66,8 +66,13 @@ export function ringsContain(rings: Rings, { x, y }: Point): boolean {
   return pointInPolygon([x, y], rings) !== false;
 }
 
+/** Positive for a ring that runs anticlockwise. */
+export function signedRingArea(ring: number[][]): number {
+  return ring.slice(1).reduce((sum, [x, y], index) => sum + ring[index][0] * y - x * ring[index][1], 0) / 2;
+}
+
 export function ringArea(ring: number[][]): number {
-  return Math.abs(ring.slice(1).reduce((sum, [x, y], index) => sum + ring[index][0] * y - x * ring[index][1], 0)) / 2;
+  return Math.abs(signedRingArea(ring));
 }
 
 export type Box = readonly [west: number, south: number, east: number, north: number];

@@ -51,7 +51,7 @@ function buildEntries(district: District): Entry[] {
     const own = names + kind + join(place.keywords ?? []);
     // Nobody in Minneapolis says "Minneapolis Convention Center".
     const localName = place.name.replace(district.dataset.meta.name, "");
-    const wholeNames = [...allNames, localName].reduce((text, name) => text + read(name).whole, "");
+    const wholeNames = unique([...allNames, localName]).reduce((text, name) => text + read(name).whole, "");
     return { place, wholeNames, names, own, all: own + read(district.buildingName(place.buildingId)).terms };
   });
 }

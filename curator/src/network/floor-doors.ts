@@ -2,12 +2,16 @@ import { groupBy, unique } from "@skyway/core/collections";
 import { ringsContain, type Point } from "@skyway/core/geometry";
 import { parseLevels } from "../osm/levels";
 import type { OsmData, OsmWay, Tags } from "../osm/model";
-import { middleOf, type Outline, type OutlineIndex } from "../osm/outlines";
+import type { Outline } from "../osm/outlines";
 import { indexByBox } from "../spatial";
 import { isElevator, kindOf } from "./tags";
 
-function levelOf({ tags }: Outline): number | undefined {
-  return parseLevels(tags.level)[0];
+export type Floor = Outline & Readonly<{ level: number | undefined; building: Outline | null }>;
+
+/** Halls that touch are open to each other, but above ground two buildings have a wall between them. */
+function opensOnto(floor: Floor, other: Floor, { door, entrance }: Tags): boolean {
+  const isWalled = floor.building !== other.building && (floor.level ?? 0) >= 0;
+  return other !== floor && other.level === floor.level && (!isWalled || Boolean(door ?? entrance));
 }
 
 /** The end of a flight that its tags put on another level than `level`. */
@@ -20,11 +24,10 @@ function farEndOf({ tags, nodes }: OsmWay, level: number | undefined): number | 
 /** Finds the nodes by which an open floor is entered: from walkways, from elevators and from the floors beside it. */
 export function createDoorFinder(
   osm: OsmData,
-  floors: readonly Outline[],
+  floors: readonly Floor[],
   walkways: readonly OsmWay[],
-  roofs: OutlineIndex,
   pointOf: (node: number) => Point,
-): (floor: Outline) => number[] {
+): (floor: Floor) => number[] {
   const waysAt = groupBy(
     walkways.flatMap((way) => way.nodes.map((node) => ({ node, way }))),
     ({ node }) => node,
@@ -42,16 +45,8 @@ export function createDoorFinder(
   ].filter(({ node }) => osm.nodes.has(node));
   const standingNear = indexByBox(standing, ({ node }) => [pointOf(node)]);
 
-  const buildingOf = new Map(floors.map((floor) => [floor, roofs.at(middleOf(floor))]));
-
-  /** Halls that touch are open to each other, but above ground two buildings have a wall between them. */
-  function opensOnto(floor: Outline, other: Outline, { door, entrance }: Tags): boolean {
-    const isWalled = buildingOf.get(floor) !== buildingOf.get(other) && (levelOf(floor) ?? 0) >= 0;
-    return other !== floor && levelOf(other) === levelOf(floor) && (!isWalled || Boolean(door ?? entrance));
-  }
-
   return (floor) => {
-    const level = levelOf(floor);
+    const { level } = floor;
     const edge = new Set(floor.ringNodes.flat());
     const isOnFloor = (tags: Tags): boolean => level !== undefined && parseLevels(tags.level).includes(level);
 

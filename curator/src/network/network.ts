@@ -27,8 +27,9 @@ export function buildNetwork(
   findings: Finding[],
 ): Network {
   const outlines = findOutlines(osm, plane, (tags) => isYes(tags.building), findings);
-  const walkways = findWalkways(osm, plane, indexOutlines(outlines), findings);
-  const { links: mapped, buildings } = splitAtWalls(walkways, outlines, findings);
+  const roofs = indexOutlines(outlines);
+  const walkways = findWalkways(osm, plane, roofs, findings);
+  const { links: mapped, buildings } = splitAtWalls(walkways, outlines, roofs, findings);
   const parts = findEnclosedParts(mapped, buildings);
   const chosen = [...parts.flat(), ...findOutdoorLinks(parts, mapped, findings)];
   const skywayLevel = curated.skywayLevel ?? guessSkywayLevel(chosen);

@@ -5,7 +5,7 @@ import { parseLevels } from "../osm/levels";
 import type { OsmData, OsmWay, Tags } from "../osm/model";
 import { findOutlines, middleOf, type Outline, type OutlineIndex } from "../osm/outlines";
 import { indexByBox, segmentsOf, type Segment } from "../spatial";
-import { createDoorFinder } from "./floor-doors";
+import { createDoorFinder, type Floor } from "./floor-doors";
 import { joinInSight, jutsIn } from "./sight-lines";
 import { isBarred, isOpenFloor, shelterOf } from "./tags";
 
@@ -23,7 +23,7 @@ function innerCorners({ ringNodes, outerCount }: Outline, pointOf: (node: number
 }
 
 /** Walls and rooms that stand on a floor without being cut out of its outline. */
-function createPartitionFinder(osm: OsmData, pointOf: (node: number) => Point): (floor: Outline) => Segment[] {
+function createPartitionFinder(osm: OsmData, pointOf: (node: number) => Point): (floor: Floor) => Segment[] {
   const partitions = [...osm.ways.values()]
     .filter(({ tags }) => /^(wall|room)$/.test(tags.indoor ?? "") && !tags.highway)
     .flatMap(({ nodes, tags }) => {
@@ -31,13 +31,13 @@ function createPartitionFinder(osm: OsmData, pointOf: (node: number) => Point): 
       return segmentsOf(points).map((segment) => ({ ...segment, levels: parseLevels(tags.level) }));
     });
   const near = indexByBox(partitions, ({ a, b }) => [a, b]);
-  return ({ walls, tags }) =>
-    near(walls.map(({ a }) => a)).filter(({ levels }) => levels.includes(parseLevels(tags.level)[0]));
+  return ({ walls, level }) =>
+    near(walls.map(({ a }) => a)).filter(({ levels }) => level !== undefined && levels.includes(level));
 }
 
-function tagsAcross(floor: Outline, roofs: OutlineIndex): Tags {
+function tagsAcross(floor: Floor): Tags {
   // A line along the edge of a square touches the buildings around it, and must not pass for a corridor of theirs.
-  const isSquare = shelterOf(floor.tags) === "untagged" && !roofs.at(middleOf(floor));
+  const isSquare = shelterOf(floor.tags) === "untagged" && !floor.building;
   return { highway: "footway", ...floor.tags, ...(isSquare && { covered: "no" }) };
 }
 
@@ -49,10 +49,14 @@ export function crossOpenFloors(
   roofs: OutlineIndex,
   findings: Finding[],
 ): Line[] {
-  const floors = findOutlines(osm, plane, isOpenFloor, findings);
+  const floors = findOutlines(osm, plane, isOpenFloor, findings).map((outline): Floor => ({
+    ...outline,
+    level: parseLevels(outline.tags.level).at(0),
+    building: roofs.at(middleOf(outline)),
+  }));
   const pointOf = (node: number): Point => plane.toPoint(osm.nodes.get(node)!);
   const isPassable = (node: number): boolean => !isBarred(osm.nodes.get(node)!.tags);
-  const findDoors = createDoorFinder(osm, floors, walkways, roofs, pointOf);
+  const findDoors = createDoorFinder(osm, floors, walkways, pointOf);
   const partitionsOf = createPartitionFinder(osm, pointOf);
 
   return floors.flatMap((floor) => {
@@ -62,7 +66,7 @@ export function crossOpenFloors(
       findings.push({ topic: "intricate", osmId: floor.id, detail: `${nodes.length} corners and doors` });
       return [];
     }
-    const tags = tagsAcross(floor, roofs);
+    const tags = tagsAcross(floor);
     const pairs = joinInSight(floor, partitionsOf(floor), nodes.map(pointOf), doors.length);
     return pairs.map(([a, b]) => ({ osmId: floor.id, tags, nodes: [nodes[a], nodes[b]] }));
   });

@@ -1,4 +1,4 @@
-import { distance, interpolate, type Point } from "@skyway/core/geometry";
+import { distance, interpolate, signedRingArea, toRing, type Point } from "@skyway/core/geometry";
 import FlatQueue from "flatqueue";
 import { distanceToOutline, type Outline } from "../osm/outlines";
 import { crossingShare, indexByBox, type Segment } from "../spatial";
@@ -13,10 +13,9 @@ type Tree = Readonly<{ meters: number[]; previous: number[] }>;
 
 /** For each corner of a ring, whether it juts into the floor. */
 export function jutsIn(ring: readonly Point[], isHole: boolean): boolean[] {
-  const next = (index: number): Point => ring[(index + 1) % ring.length];
-  const winding = ring.reduce((sum, { x, y }, index) => sum + x * next(index).y - next(index).x * y, 0);
+  const winding = signedRingArea(toRing(ring));
   return ring.map((here, index) => {
-    const [before, after] = [ring.at(index - 1)!, next(index)];
+    const [before, after] = [ring.at(index - 1)!, ring[(index + 1) % ring.length]];
     const turn = (here.x - before.x) * (after.y - here.y) - (here.y - before.y) * (after.x - here.x);
     return turn * winding <= 0 !== isHole;
   });

@@ -46,8 +46,12 @@ function isCover({ tags, area }: Outline, inside: readonly Link[], bridged: Read
 }
 
 /** Cuts the walkways so that each link lies in one building or none. Bridges and roofs are not buildings. */
-export function splitAtWalls(walkways: readonly Walkway[], outlines: readonly Outline[], findings: Finding[]): Split {
-  const all = indexOutlines(outlines);
+export function splitAtWalls(
+  walkways: readonly Walkway[],
+  outlines: readonly Outline[],
+  all: OutlineIndex,
+  findings: Finding[],
+): Split {
   const links = walkways
     .flatMap((way) => way.vertices.slice(1).map((b, index) => linkBetween(way.vertices[index], b, way)))
     .flatMap((link) => cutAtWalls(link, all));
